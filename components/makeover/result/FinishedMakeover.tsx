@@ -1,0 +1,77 @@
+import { BASIC_QUOTA, getRemainingQuota, type Makeover } from '@renolark/contract';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Screen } from '@/components/layout/Screen';
+import { MaterialsSection } from '@/components/materials/MaterialsSection';
+import { AiButton } from '@/components/quota/AiButton';
+import { SafetyBanner } from '@/components/safety/SafetyBanner';
+import { Text } from '@/components/ui/Text';
+import { openDraftFrom } from '@/hooks/makeover/useDraftPrefill';
+import { useSubscription } from '@/hooks/quota/useSubscription';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { formatDate } from '@/utils/format';
+import { DeleteMakeoverButton } from './DeleteMakeoverButton';
+import { ResultHeader } from './ResultHeader';
+import { ResultSlider } from './ResultSlider';
+import { WishCard } from './WishCard';
+
+function ResultFacts({ makeover }: { makeover: Makeover }): ReactElement {
+  const { t } = useTranslation();
+  const { data: subscription } = useSubscription();
+  const facts = [formatDate(makeover.createdAt), t(`makeover.result.qualities.${makeover.quality}`)];
+  if (subscription?.plan === 'basic') {
+    facts.push(
+      t('makeover.result.remaining', {
+        remaining: getRemainingQuota(subscription, 'makeover'),
+        total: BASIC_QUOTA,
+      }),
+    );
+  }
+  return (
+    <Text variant="detail" tone="ink-faint">
+      {facts.join(' · ')}
+    </Text>
+  );
+}
+
+export function FinishedMakeover({
+  makeover,
+  resultImageUrl,
+}: {
+  makeover: Makeover;
+  resultImageUrl: string;
+}): ReactElement {
+  const { t } = useTranslation();
+  useAnnouncement(t('makeover.result.ready'));
+  return (
+    <Screen header={<ResultHeader makeover={makeover} />}>
+      <View className="gap-8">
+        <View className="gap-3">
+          <ResultSlider
+            makeoverId={makeover.id}
+            beforeUrl={makeover.sourceImageUrl}
+            afterUrl={resultImageUrl}
+          />
+          <SafetyBanner warnings={makeover.safetyWarnings} />
+          <ResultFacts makeover={makeover} />
+          <WishCard wishText={makeover.wishText} />
+        </View>
+        <MaterialsSection makeover={makeover} />
+        <View className="gap-3">
+          <Text variant="fine" tone="ink-faint" className="mb-1">
+            {t('makeover.result.disclaimer')}
+          </Text>
+          <AiButton
+            feature="makeover"
+            variant="outlined"
+            icon="refresh-outline"
+            label={t('makeover.result.regenerate')}
+            onPress={() => openDraftFrom(makeover)}
+          />
+          <DeleteMakeoverButton makeoverId={makeover.id} />
+        </View>
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,15 @@
+import { PAID_PLANS, SUBSCRIPTION_STATUSES } from '@renolark/contract';
+import { z } from 'zod';
+
+/** A dev receipt is this object as unsigned JSON. */
+export const devPurchaseSchema = z.object({
+  providerRef: z.string(),
+  plan: z.enum(PAID_PLANS),
+  status: z.enum(SUBSCRIPTION_STATUSES),
+  periodStart: z.coerce.date(),
+  periodEnd: z.coerce.date(),
+  cancelAtPeriodEnd: z.boolean(),
+  stateAt: z.coerce.date(),
+});
+
+export type DevPurchase = z.infer<typeof devPurchaseSchema>;

@@ -1,0 +1,2 @@
+/** Describes the `safetyTopics` field of every model answer. */
+export const SAFETY_TOPICS_PROMPT = `safetyTopics: each topic for which the work needs a licensed professional, or an empty list. "electrical" is any fixed wiring (not plug-in lamps). "load_bearing" is removing or cutting a wall, post, beam or chimney, or a heavy load on a balcony or roof. "gas" is any fixed gas appliance, pipe or flue. "water_main" is the incoming pipe, main valve or meter, or moving supply pipes. "asbestos" is disturbing material that is known to date from before 1994.`;

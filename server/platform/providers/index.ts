@@ -1,0 +1,7 @@
+import type { StoreProvider } from '@renolark/contract';
+import type { ReceiptVerifier } from './receipt-verifier';
+
+/** The adapters for Apple and Google. A provider without an adapter grants nothing. */
+export interface Providers {
+  receiptVerifiers: Partial<Record<StoreProvider, ReceiptVerifier>>;
+}

@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import { countField, httpUrlField, secondsField } from './fields';
+import { modelFields } from './model-fields';
+
+export const databaseSettingsSchema = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+});
+
+export const settingsSchema = databaseSettingsSchema
+  .extend({
+    DATABASE_POOL_SIZE: countField.default(10),
+    HOST: z.string().default('localhost'),
+    PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+    PUBLIC_URL: httpUrlField,
+    TRUSTED_PROXIES: z.string().optional(),
+    SECRET_KEY: z.string().min(32),
+
+    SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+    MAIL_FROM: z.string().includes('@'),
+
+    MEDIA_DIR: z.string().default('.data/media'),
+    S3_BUCKET_URL: httpUrlField.optional(),
+    S3_REGION: z.string().default('us-east-1'),
+    S3_ACCESS_KEY_ID: z.string().default(''),
+    S3_SECRET_ACCESS_KEY: z.string().default(''),
+
+    ...modelFields,
+
+    WORKER_CONCURRENCY: countField.default(4),
+    MAX_OPEN_JOBS: countField.default(12),
+    JOB_DEADLINE_SECONDS: secondsField.default(90),
+    JOB_LEASE_SECONDS: secondsField.default(10),
+    SIGN_INS_PER_CLIENT_PER_HOUR: countField.default(60),
+  })
+  .refine(
+    (settings) => !settings.S3_BUCKET_URL || (settings.S3_ACCESS_KEY_ID && settings.S3_SECRET_ACCESS_KEY),
+    {
+      path: ['S3_BUCKET_URL'],
+      message: 'requires S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY',
+      when: () => true,
+    },
+  );
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+/** A start-up failure that the operator can fix; its message is printed without a stack trace. */
+export class SettingsError extends Error {}
+
+/** Treats an empty variable as unset, and reports every invalid variable in one `SettingsError`. */
+export function parseSettings<Parsed>(
+  schema: z.ZodType<Parsed>,
+  environment: Record<string, string | undefined>,
+): Parsed {
+  const variables = Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]);
+  const result = schema.safeParse(Object.fromEntries(variables), {
+    error: (issue) => (issue.input === undefined ? 'is required' : undefined),
+  });
+  if (result.success) return result.data;
+  const lines = result.error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);
+  throw new SettingsError(['Invalid settings:', ...lines].join('\n'));
+}
