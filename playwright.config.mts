@@ -8,5 +8,10 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   workers: 2,
   reporter: 'list',
-  use: { viewport: PHONE_VIEWPORT, launchOptions: CHROMIUM_LAUNCH_OPTIONS, actionTimeout: 20_000, screenshot: 'only-on-failure' },
+  use: {
+    viewport: PHONE_VIEWPORT,
+    launchOptions: CHROMIUM_LAUNCH_OPTIONS,
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
 });

@@ -1,5 +1,6 @@
 import type { JobKind } from '@renolark/contract';
 import { create } from 'zustand';
+import { registerResetHandler } from './local-data';
 
 /** `exhaustedKind` is null while the sheet is closed. */
 export const useUpgradeSheetStore = create<{ exhaustedKind: JobKind | null }>(() => ({
@@ -13,3 +14,5 @@ export function openUpgradeSheet(exhaustedKind: JobKind): void {
 export function closeUpgradeSheet(): void {
   useUpgradeSheetStore.setState({ exhaustedKind: null });
 }
+
+registerResetHandler(closeUpgradeSheet);

@@ -14,7 +14,7 @@ import { layout } from '@/config/tokens';
 import { useCropDraftPhoto, usePickDraftPhoto } from '@/hooks/makeover/useDraftPhoto';
 import { useElementSize } from '@/hooks/useElementSize';
 import { useZoomPan } from '@/hooks/useZoomPan';
-import { createArrowKeyProps } from '@/utils/arrow-keys';
+import { createArrowKeyProps } from '@/utils/keyboard-props';
 import { scaleToCover } from '@/utils/crop';
 import type { LocalImage } from '@/utils/local-image';
 import { ThirdsGrid } from './ThirdsGrid';

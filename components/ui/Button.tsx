@@ -54,7 +54,7 @@ export function Button({
       aria-label={busyLabel || label}
       aria-busy={Boolean(busyLabel)}
       disabled={isDisabled || Boolean(busyLabel)}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={`flex-row items-center justify-center gap-2 overflow-hidden rounded-card py-2 ${shape} ${isDisabled ? disabled : enabled} ${className}`}
     >
       {variant === 'main' && !isDisabled && (

@@ -23,7 +23,7 @@ export function IconButton({
     <Touchable
       aria-label={label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={`h-11 w-11 items-center justify-center rounded-full ${SURFACE_CLASSES[surface]}`}
     >
       <Icon name={icon} tone={isDisabled ? 'ink-faint' : 'ink'} />

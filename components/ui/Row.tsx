@@ -25,7 +25,7 @@ export function Row({
   return (
     <Touchable
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       className="min-h-14 flex-row items-center gap-3 rounded-card px-4 py-3"
     >
       <View className="h-10 w-10 items-center justify-center rounded-field bg-brass-wash">

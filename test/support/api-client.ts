@@ -8,7 +8,11 @@ export function createApiClient(baseUrl, token?) {
     const response = await fetch(new URL(path, baseUrl), {
       method,
       body: isJson ? JSON.stringify(payload) : payload,
-      headers: { ...(token && { authorization: `Bearer ${token}` }), ...(isJson && { 'content-type': 'application/json' }), ...extraHeaders },
+      headers: {
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...(isJson && { 'content-type': 'application/json' }),
+        ...extraHeaders,
+      },
     });
     const hasJsonBody = response.headers.get('content-type')?.includes('json');
     const body = hasJsonBody ? await response.json() : Buffer.from(await response.arrayBuffer());
@@ -25,7 +29,12 @@ export function createApiClient(baseUrl, token?) {
 
   async function startMakeover(fields = {}, headers = {}) {
     const sourceImageUrl = fields.sourceImageUrl ?? (await uploadPhoto());
-    const payload = { roomType: 'bathroom', wishText: 'Paint the walls sage green', ...fields, sourceImageUrl };
+    const payload = {
+      roomType: 'bathroom',
+      wishText: 'Paint the walls sage green',
+      ...fields,
+      sourceImageUrl,
+    };
     return request('POST', '/makeovers', payload, headers);
   }
 

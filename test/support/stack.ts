@@ -17,8 +17,18 @@ import { createApiClient } from './api-client';
 import { createTestDatabase } from './template-database';
 
 /** Starts the real API and worker in this process, on a database of their own, with the stand-ins. */
-export async function startStack({ overrides = {}, providers = devProviders, hasWorker = true, logger = undefined } = {}) {
-  const [database, mail, model, mediaDirectory] = await Promise.all([createTestDatabase(), startMailServer(), startModelServer(), mkdtemp(join(tmpdir(), 'renolark-media-'))]);
+export async function startStack({
+  overrides = {},
+  providers = devProviders,
+  hasWorker = true,
+  logger = undefined,
+} = {}) {
+  const [database, mail, model, mediaDirectory] = await Promise.all([
+    createTestDatabase(),
+    startMailServer(),
+    startModelServer(),
+    mkdtemp(join(tmpdir(), 'renolark-media-')),
+  ]);
   const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
   const environment = {
@@ -62,7 +72,11 @@ export async function startStack({ overrides = {}, providers = devProviders, has
     anonymous: createApiClient(url),
     /** Returns an API client for a new account. `state` is the body of the dev route POST /accounts. */
     async createUser(state = {}) {
-      const session = await setAccountState(context.db, { email: `${randomUUID().slice(0, 8)}@example.com`, plan: 'basic', ...state });
+      const session = await setAccountState(context.db, {
+        email: `${randomUUID().slice(0, 8)}@example.com`,
+        plan: 'basic',
+        ...state,
+      });
       return { ...createApiClient(url, session.token), ...session.user, session };
     },
     getLatestCode: (email) => mail.inbox.find(({ to }) => to === email)?.text.match(/\d{6}/)[0],

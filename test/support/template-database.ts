@@ -4,7 +4,8 @@ import { migrateDatabase } from '../../server/migrate';
 import { createLogger } from '../../server/platform/logger';
 
 const createDatabaseName = () => `renolark_test_${randomBytes(6).toString('hex')}`;
-const dropDatabase = (name) => executeStatement(getDatabaseUrl('postgres'), `DROP DATABASE ${name} WITH (FORCE)`);
+const dropDatabase = (name) =>
+  executeStatement(getDatabaseUrl('postgres'), `DROP DATABASE ${name} WITH (FORCE)`);
 
 /** Global setup: migrates one database that every test file copies. Returns the teardown function. */
 export default async function createTemplateDatabase() {

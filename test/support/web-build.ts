@@ -8,6 +8,12 @@ export const WEB_BUILD_DIRECTORY = fileURLToPath(new URL('../../dev/dist', impor
 export default async function buildWebApp() {
   if (process.env.SKIP_WEB_BUILD) return;
   await promisify(execFile)('npm', ['run', 'export', '-w', 'dev', '--', '--platform', 'web', '--no-minify'], {
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_API_URL: 'API_URL_PLACEHOLDER', EXPO_PUBLIC_DEV_PAGE_URL: 'DEV_PAGE_URL_PLACEHOLDER' },
+    env: {
+      ...process.env,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_PUBLIC_API_URL: 'API_URL_PLACEHOLDER',
+      EXPO_PUBLIC_DEV_PAGE_URL: 'DEV_PAGE_URL_PLACEHOLDER',
+    },
   });
 }

@@ -14,13 +14,23 @@ export async function startWebServer(stack) {
   const scriptsByPath = new Map();
   for (const [, path] of html.matchAll(/<script src="([^"]+)"/g)) {
     const source = await readFile(join(WEB_BUILD_DIRECTORY, path), 'utf8');
-    scriptsByPath.set(path, Buffer.from(source.replaceAll('API_URL_PLACEHOLDER', stack.url).replaceAll('DEV_PAGE_URL_PLACEHOLDER', devPageUrl)));
+    scriptsByPath.set(
+      path,
+      Buffer.from(
+        source
+          .replaceAll('API_URL_PLACEHOLDER', stack.url)
+          .replaceAll('DEV_PAGE_URL_PLACEHOLDER', devPageUrl),
+      ),
+    );
   }
 
   const serveStaticFile = sirv(WEB_BUILD_DIRECTORY, { single: true });
   const server = createServer((request, response) => {
     const script = scriptsByPath.get(request.url);
-    if (script) response.writeHead(200, { 'content-type': 'text/javascript', 'cache-control': 'max-age=3600' }).end(script);
+    if (script)
+      response
+        .writeHead(200, { 'content-type': 'text/javascript', 'cache-control': 'max-age=3600' })
+        .end(script);
     else serveStaticFile(request, response);
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { colors } from '@/config/tokens';
-import { createArrowKeyProps } from '@/utils/arrow-keys';
+import { createArrowKeyProps } from '@/utils/keyboard-props';
 
 export const HANDLE_SIZE = 44;
 const STEP_PERCENT = 10;

@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import type { RoomType } from '@renolark/contract';
 import sharp from 'sharp';
-import sampleMaterials from './sample-materials.json';
+import sampleMaterials from './sample-materials.json' with { type: 'json' };
 
 export type SampleRoom = Exclude<RoomType, 'other'>;
 export const SAMPLE_ROOMS: SampleRoom[] = ['bathroom', 'kitchen', 'living_room', 'terrace'];

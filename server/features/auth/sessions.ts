@@ -12,13 +12,11 @@ export function hashToken(token: string): string {
 
 export async function createSession(db: Queryable, user: User): Promise<Session> {
   const token = randomBytes(32).toString('base64url');
-  await db
-    .insert(sessions)
-    .values({
-      tokenHash: hashToken(token),
-      userId: user.id,
-      expiresAt: addSecondsToNow(SESSION_LIFETIME_SECONDS),
-    });
+  await db.insert(sessions).values({
+    tokenHash: hashToken(token),
+    userId: user.id,
+    expiresAt: addSecondsToNow(SESSION_LIFETIME_SECONDS),
+  });
   return { token, user };
 }
 

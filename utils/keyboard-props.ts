@@ -20,3 +20,14 @@ export function createArrowKeyProps(onArrowKey: (directionX: number, directionY:
     },
   };
 }
+
+export function createSpaceKeyProps(onSpaceKey: () => void): object {
+  if (Platform.OS !== 'web') return {};
+  return {
+    onKeyDown(event: KeyboardEvent) {
+      if (event.key !== ' ') return;
+      event.preventDefault();
+      onSpaceKey();
+    },
+  };
+}

@@ -1,0 +1,13 @@
+export function registerRoutes(api) {
+  api.records.subscription = {
+    plan: 'basic',
+    status: 'active',
+    provider: 'app_store',
+    periodStart: '2030-05-03T12:00:00.000Z',
+    periodEnd: '2030-06-03T12:00:00.000Z',
+    cancelAtPeriodEnd: false,
+    makeoversUsed: 6,
+    analysesUsed: 0,
+  };
+  api.setRoute('GET /subscription', () => api.records.subscription);
+}
