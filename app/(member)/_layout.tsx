@@ -1,13 +1,17 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { UpgradeSheet } from '@/components/quota/UpgradeSheet';
+import { useStoreTransactions } from '@/hooks/account/useStoreTransactions';
 import { useInterruptedPickRecovery } from '@/hooks/makeover/useDraftPhoto';
+import { usePlannerSync } from '@/hooks/planner/usePlannerSync';
 
 // Modal screens are cards with a modal animation: a native iOS modal would cover snackbars and menus.
 const MODAL_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
 
 export default function MemberLayout(): ReactElement {
   useInterruptedPickRecovery();
+  usePlannerSync();
+  useStoreTransactions();
   return (
     <>
       <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>

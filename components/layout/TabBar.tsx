@@ -9,7 +9,13 @@ import { Touchable } from '@/components/ui/Touchable';
 import { floatingShadow } from '@/config/tokens';
 import { playHaptic } from '@/utils/haptics';
 
-const TABS = [{ name: 'index', icon: 'home' }] as const;
+const TABS = [
+  { name: 'index', icon: 'home' },
+  { name: 'ideas', icon: 'bulb' },
+  { name: 'guides', icon: 'book' },
+  { name: 'chats', icon: 'chatbubble-ellipses' },
+  { name: 'projects', icon: 'clipboard' },
+] as const;
 
 const SUPPORTS_BLUR = Platform.OS !== 'android';
 

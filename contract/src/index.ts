@@ -1,5 +1,9 @@
 export * from './access';
+export * from './account';
+export * from './analyses';
 export * from './auth';
+export * from './catalogue';
+export * from './chat';
 export * from './common';
 export * from './decimal-input';
 export * from './errors';
@@ -8,6 +12,7 @@ export * from './makeovers';
 export * from './materials';
 export * from './media';
 export * from './money';
+export * from './planner';
 export * from './reports';
 export * from './retailers';
 export * from './rooms';

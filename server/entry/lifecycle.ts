@@ -1,9 +1,10 @@
 import { createServerContext, type ServerContext } from '../platform/context';
+import { createProviders } from '../platform/providers';
 import { parseSettings, SettingsError, settingsSchema } from '../platform/settings';
 
 export function createProductionContext(): Promise<ServerContext> {
   const settings = parseSettings(settingsSchema, process.env);
-  return createServerContext(settings, { receiptVerifiers: {} });
+  return createServerContext(settings, createProviders(settings));
 }
 
 export function runMain(main: () => Promise<void>): void {

@@ -2,8 +2,10 @@ import { BASIC_QUOTA, getRemainingQuota, type Makeover } from '@renolark/contrac
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { MatchingGuides } from '@/components/catalogue/MatchingGuides';
 import { Screen } from '@/components/layout/Screen';
 import { MaterialsSection } from '@/components/materials/MaterialsSection';
+import { AddToProjectButton } from '@/components/planner/AddToProjectButton';
 import { AiButton } from '@/components/quota/AiButton';
 import { SafetyBanner } from '@/components/safety/SafetyBanner';
 import { Text } from '@/components/ui/Text';
@@ -45,7 +47,7 @@ export function FinishedMakeover({
   const { t } = useTranslation();
   useAnnouncement(t('makeover.result.ready'));
   return (
-    <Screen header={<ResultHeader makeover={makeover} />}>
+    <Screen header={<ResultHeader makeover={makeover} />} dock={<AddToProjectButton makeover={makeover} />}>
       <View className="gap-8">
         <View className="gap-3">
           <ResultSlider
@@ -58,6 +60,7 @@ export function FinishedMakeover({
           <WishCard wishText={makeover.wishText} />
         </View>
         <MaterialsSection makeover={makeover} />
+        <MatchingGuides makeover={makeover} />
         <View className="gap-3">
           <Text variant="fine" tone="ink-faint" className="mb-1">
             {t('makeover.result.disclaimer')}

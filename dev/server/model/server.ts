@@ -7,6 +7,8 @@ import {
   type CompletionInput,
   type ModelBehaviour,
 } from './behaviour';
+import { analysisAnswers } from './analysis-answers';
+import { chatAnswers } from './chat-answers';
 import { findSampleRoom, makeoverAnswers } from './makeover-answers';
 import { getResultPicture } from './sample-rooms';
 
@@ -25,7 +27,11 @@ export interface ModelServer {
   stop(): Promise<void>;
 }
 
-const answerBuilders: Record<string, AnswerBuilder> = { ...makeoverAnswers };
+const answerBuilders: Record<string, AnswerBuilder> = {
+  ...makeoverAnswers,
+  ...analysisAnswers,
+  ...chatAnswers,
+};
 
 function decodeMessages({ messages }: CompletionBody): CompletionInput['messages'] {
   return messages.map(({ role, content }) => {

@@ -4,8 +4,11 @@ import type { Database } from '../../../server/platform/database';
 import type { Api } from '../../../server/platform/feature';
 import { TEST_LOGINS } from '../../shared/test-logins';
 import { setAccountState } from '../accounts';
+import { createSampleAnalysis } from './analysis';
+import { createSampleChat } from './chat';
 import { createSampleClient } from './client';
 import { createSampleMakeovers } from './makeovers';
+import { createSampleProject } from './project';
 
 /** Creates the test logins unless they exist. The Pro login's records need the model stand-in. */
 export async function seedTestLogins(api: Api, db: Database, usesModelStandIn: boolean): Promise<void> {
@@ -17,5 +20,7 @@ export async function seedTestLogins(api: Api, db: Database, usesModelStandIn: b
   if (!usesModelStandIn) return;
 
   const client = createSampleClient(api, token);
-  await createSampleMakeovers(client);
+  await createSampleProject(client, await createSampleMakeovers(client));
+  await createSampleAnalysis(client);
+  await createSampleChat(client);
 }

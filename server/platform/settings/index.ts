@@ -1,6 +1,22 @@
 import { z } from 'zod';
 import { countField, httpUrlField, secondsField } from './fields';
 import { modelFields } from './model-fields';
+import { PROVIDER_SETTING_GROUPS, providerFields } from './provider-fields';
+
+const SETTING_GROUPS = [
+  ['S3_BUCKET_URL', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'],
+  ...PROVIDER_SETTING_GROUPS,
+];
+
+function reportIncompleteGroups(values: Record<string, unknown>, context: z.RefinementCtx): void {
+  for (const names of SETTING_GROUPS) {
+    const presentName = names.find((name) => values[name] !== undefined);
+    if (!presentName) continue;
+    for (const missingName of names.filter((name) => values[name] === undefined)) {
+      context.addIssue({ code: 'custom', path: [missingName], message: `is required with ${presentName}` });
+    }
+  }
+}
 
 export const databaseSettingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
@@ -22,10 +38,11 @@ export const settingsSchema = databaseSettingsSchema
     MEDIA_DIR: z.string().default('.data/media'),
     S3_BUCKET_URL: httpUrlField.optional(),
     S3_REGION: z.string().default('us-east-1'),
-    S3_ACCESS_KEY_ID: z.string().default(''),
-    S3_SECRET_ACCESS_KEY: z.string().default(''),
+    S3_ACCESS_KEY_ID: z.string().optional(),
+    S3_SECRET_ACCESS_KEY: z.string().optional(),
 
     ...modelFields,
+    ...providerFields,
 
     WORKER_CONCURRENCY: countField.default(4),
     MAX_OPEN_JOBS: countField.default(12),
@@ -33,14 +50,7 @@ export const settingsSchema = databaseSettingsSchema
     JOB_LEASE_SECONDS: secondsField.default(10),
     SIGN_INS_PER_CLIENT_PER_HOUR: countField.default(60),
   })
-  .refine(
-    (settings) => !settings.S3_BUCKET_URL || (settings.S3_ACCESS_KEY_ID && settings.S3_SECRET_ACCESS_KEY),
-    {
-      path: ['S3_BUCKET_URL'],
-      message: 'requires S3_ACCESS_KEY_ID and S3_SECRET_ACCESS_KEY',
-      when: () => true,
-    },
-  );
+  .superRefine(reportIncompleteGroups, { when: () => true });
 
 export type Settings = z.infer<typeof settingsSchema>;
 

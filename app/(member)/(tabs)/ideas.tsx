@@ -1,0 +1,3 @@
+export default function IdeasScreen(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { Makeover } from '@renolark/contract';
+
+export function MatchingGuides(_props: { makeover: Makeover }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TrendCarousel(): null {
+  return null;
+}

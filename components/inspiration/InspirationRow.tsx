@@ -1,0 +1,3 @@
+export function InspirationRow(): null {
+  return null;
+}

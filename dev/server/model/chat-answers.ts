@@ -1,0 +1,3 @@
+import type { AnswerBuilder } from './behaviour';
+
+export const chatAnswers: Record<string, AnswerBuilder> = {};

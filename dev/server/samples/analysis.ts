@@ -1,0 +1,3 @@
+import type { SampleClient } from './client';
+
+export async function createSampleAnalysis(_client: SampleClient): Promise<void> {}

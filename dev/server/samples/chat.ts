@@ -1,0 +1,3 @@
+import type { SampleClient } from './client';
+
+export async function createSampleChat(_client: SampleClient): Promise<void> {}

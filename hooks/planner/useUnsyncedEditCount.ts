@@ -1,0 +1,3 @@
+export function useUnsyncedEditCount(): number {
+  return 0;
+}

@@ -1,0 +1,4 @@
+export const providerFields = {};
+
+/** Groups of settings that must be set all together or not at all. */
+export const PROVIDER_SETTING_GROUPS: string[][] = [];
