@@ -27,20 +27,21 @@ export interface ServerContext {
 }
 
 async function openFileStore(settings: Settings): Promise<FileStore> {
-  const files = settings.S3_BUCKET_URL
-    ? createS3FileStore({
-        bucketUrl: settings.S3_BUCKET_URL,
-        region: settings.S3_REGION,
-        accessKeyId: settings.S3_ACCESS_KEY_ID,
-        secretAccessKey: settings.S3_SECRET_ACCESS_KEY,
-      })
-    : createLocalFileStore(settings.MEDIA_DIR);
+  const {
+    S3_BUCKET_URL: bucketUrl,
+    S3_ACCESS_KEY_ID: accessKeyId,
+    S3_SECRET_ACCESS_KEY: secretAccessKey,
+  } = settings;
+  const files =
+    bucketUrl && accessKeyId && secretAccessKey
+      ? createS3FileStore({ bucketUrl, region: settings.S3_REGION, accessKeyId, secretAccessKey })
+      : createLocalFileStore(settings.MEDIA_DIR);
   const probeKey = `write-probe-${randomUUID()}`;
   try {
     await files.put(probeKey, Buffer.from(probeKey));
     await files.delete(probeKey);
   } catch (error) {
-    const settingName = settings.S3_BUCKET_URL ? 'S3_BUCKET_URL' : 'MEDIA_DIR';
+    const settingName = bucketUrl ? 'S3_BUCKET_URL' : 'MEDIA_DIR';
     throw new SettingsError(`${settingName} is not writable: ${String(error)}`);
   }
   return files;
