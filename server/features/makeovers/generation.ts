@@ -4,7 +4,7 @@ import { makeovers } from '../../db/schema/makeovers';
 import { projects } from '../../db/schema/planner';
 import { getOnlyRow } from '../../platform/database';
 import { resizeToJpeg } from '../../platform/images/encode';
-import type { ModelMessage } from '../../platform/models/language-model';
+import { createDataMessages } from '../../platform/models/language-model';
 import { ModelError } from '../../platform/models/model-error';
 import type { JobHandler } from '../jobs';
 import {
@@ -16,14 +16,6 @@ import {
 import { readImage } from '../media';
 import { checkSafety } from '../safety';
 import { buildEditPrompt, buildShoppingListPrompt, makeoverPlanSchema, PLAN_PROMPT } from './prompts';
-
-/** User text travels as JSON values in the user message, never inside the system prompt. */
-function createMessages(systemPrompt: string, data: object, jpeg: Buffer): ModelMessage[] {
-  return [
-    { role: 'system', text: systemPrompt },
-    { role: 'user', text: JSON.stringify(data), jpeg },
-  ];
-}
 
 /** Plans the changes, then edits the image and lists the materials concurrently from that one plan. */
 export const generateMakeover: JobHandler = async (
@@ -54,7 +46,7 @@ export const generateMakeover: JobHandler = async (
     languageModel.requestCompletion({
       schemaName: 'makeover_plan',
       schema: makeoverPlanSchema,
-      messages: createMessages(PLAN_PROMPT, { roomType, wish: wishText, budgetEur }, photo),
+      messages: createDataMessages(PLAN_PROMPT, { roomType, wish: wishText, budgetEur }, photo),
       maxTokens: 1500,
       signal,
     }),
@@ -68,7 +60,7 @@ export const generateMakeover: JobHandler = async (
     languageModel.requestCompletion({
       schemaName: 'makeover_materials',
       schema: z.object({ materials: createModelMaterialsSchema(priceBook) }),
-      messages: createMessages(
+      messages: createDataMessages(
         buildShoppingListPrompt(priceBook),
         { roomType, changes: plan.changes, budgetEur },
         photo,

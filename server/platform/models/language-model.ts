@@ -27,6 +27,14 @@ const choiceSchema = z.object({
 });
 const completionSchema = z.object({ choices: z.tuple([choiceSchema], choiceSchema) });
 
+/** User text travels as JSON values in the user message, never inside the system prompt. */
+export function createDataMessages(systemPrompt: string, data: object, jpeg: Buffer): ModelMessage[] {
+  return [
+    { role: 'system', text: systemPrompt },
+    { role: 'user', text: JSON.stringify(data), jpeg },
+  ];
+}
+
 function encodeMessage({ role, text, jpeg }: ModelMessage): object {
   if (!jpeg) return { role, content: text };
   const url = `data:image/jpeg;base64,${jpeg.toString('base64')}`;
