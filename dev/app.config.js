@@ -4,6 +4,9 @@ const { expo } = require('../app.json');
 module.exports = {
   ...expo,
   icon: '../assets/icon.png',
+  plugins: expo.plugins.map((plugin) =>
+    typeof plugin === 'string' ? plugin.replace(/^\.\//, '../') : plugin,
+  ),
   android: { package: expo.android.package },
   web: { ...expo.web, favicon: path.join(__dirname, '../assets/favicon.png') },
 };

@@ -40,7 +40,6 @@ export interface TakeoffLine extends SurfaceUse {
 
 export interface TakeoffResult {
   lines: TakeoffLine[];
-  netAmount: number;
   amountWithWaste: number;
   packCount: number;
 }
@@ -85,5 +84,5 @@ export function calculateTakeoff(takeoff: Takeoff, room: Room): TakeoffResult {
   const netAmount = lines.reduce((sum, line) => sum + line.amount, 0);
   const amountWithWaste = netAmount * (1 + takeoff.wastePercent / 100);
   const packCount = Math.max(1, roundUp(amountWithWaste / takeoff.amountPerPack));
-  return { lines, netAmount, amountWithWaste, packCount };
+  return { lines, amountWithWaste, packCount };
 }

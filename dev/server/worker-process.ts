@@ -11,7 +11,10 @@ export interface WorkerProcess {
 const RESTART_DELAY_MS = 500;
 
 /** Runs the worker in a child process, and restarts it whenever it exits. */
-export async function startWorkerProcess(environment: Environment): Promise<WorkerProcess> {
+export async function startWorkerProcess(
+  environment: Environment,
+  { isSilent = false } = {},
+): Promise<WorkerProcess> {
   const events = new EventEmitter();
   let restartTimer: NodeJS.Timeout | undefined;
 
@@ -19,6 +22,7 @@ export async function startWorkerProcess(environment: Environment): Promise<Work
     return fork(new URL('worker.ts', import.meta.url), {
       env: { ...process.env, ...environment },
       execArgv: ['--import', 'tsx'],
+      silent: isSilent,
     })
       .once('message', () => events.emit('ready'))
       .once('exit', scheduleRestart);

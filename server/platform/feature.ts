@@ -15,6 +15,8 @@ declare module 'fastify' {
   interface FastifyContextConfig {
     /** Every route requires a bearer token unless it sets this. */
     isPublic?: boolean;
+    /** Answers 404 instead of 401 without a valid token. */
+    isHiddenWithoutToken?: boolean;
   }
   interface FastifyRequest {
     /** The authenticated user; empty on a public route. */

@@ -84,6 +84,8 @@ export const priceBookCompanions = pgTable(
     companionKey: createPriceBookReference(),
     /** Restricts the companion to one room type. */
     roomType: roomTypeEnum(),
+    /** Restricts the companion to uses of the material on these surfaces. */
+    materialSurfaces: surfaceEnum().array(),
     /** Applies the companion to all of this surface instead of the material's own. */
     surface: surfaceEnum(),
     /** Overrides the companion's consumption. */

@@ -6,14 +6,9 @@ import type { ServerContext } from '../../platform/context';
 import type { Api } from '../../platform/feature';
 import { hashToken } from './sessions';
 
-function createUnauthorizedError(): ApiError {
-  return new ApiError('unauthorized', 'Authorization header must hold a valid bearer token');
-}
-
+/** Returns an empty string when the request has no bearer token. */
 export function readBearerToken(request: FastifyRequest): string {
-  const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-  if (!token) throw createUnauthorizedError();
-  return token;
+  return /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
 }
 
 /** Rejects requests without a valid token on every route that does not set `config.isPublic`. */
@@ -26,9 +21,11 @@ export function requireAuthentication(api: Api, { db }: ServerContext): void {
 
   api.decorateRequest('userId', '');
   api.addHook('onRequest', async (request) => {
-    if (request.is404 || request.routeOptions.config.isPublic) return;
+    const { isPublic, isHiddenWithoutToken } = request.routeOptions.config;
+    if (request.is404 || isPublic) return;
     const [session] = await sessionQuery.execute({ tokenHash: hashToken(readBearerToken(request)) });
-    if (!session) throw createUnauthorizedError();
+    if (!session && isHiddenWithoutToken) throw new ApiError('not_found', 'resource does not exist');
+    if (!session) throw new ApiError('unauthorized', 'Authorization header must hold a valid bearer token');
     request.userId = session.userId;
   });
 }

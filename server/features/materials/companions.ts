@@ -32,9 +32,12 @@ function collectCompanionUses(
     );
     for (const rule of rules) {
       const entry = priceBook.entries.get(rule.companionKey);
-      if (!entry) continue;
+      const matchingUses = material.uses.filter(
+        ({ surface }) => rule.materialSurfaces?.includes(surface) ?? true,
+      );
+      if (!entry || matchingUses.length === 0) continue;
       const consumption = rule.consumption ?? entry.consumption;
-      const coverage = rule.surface ? [{ surface: rule.surface, share: 1 }] : material.uses;
+      const coverage = rule.surface ? [{ surface: rule.surface, share: 1 }] : matchingUses;
       const uses = coverage.map(({ surface, share }) => ({ surface, share, consumption }));
       usesByEntry.set(entry, uses.reduce(addSurfaceUse, usesByEntry.get(entry) ?? []));
     }

@@ -47,7 +47,10 @@ export function registerMediaRoutes(api: Api, context: ServerContext): void {
 
   api.get(
     '/media/:id',
-    { schema: { params: idParamsSchema, querystring: mediaQuerySchema } },
+    {
+      config: { isHiddenWithoutToken: true },
+      schema: { params: idParamsSchema, querystring: mediaQuerySchema },
+    },
     async ({ userId, params, query }, reply) => {
       if (!(await isMediaOwner(context.db, userId, params.id))) throw createNotFoundError('media', params.id);
       const contents = await readImage(context.files, params.id, query.size);
