@@ -1,0 +1,1 @@
+ALTER TABLE "price_book_companions" ADD COLUMN "material_surfaces" "surface"[];
