@@ -1,3 +1,4 @@
 import type { Feature } from '../../platform/feature';
+import { registerPlannerRoutes } from './routes';
 
-export const plannerFeature: Feature = {};
+export const plannerFeature: Feature = { registerRoutes: registerPlannerRoutes };
