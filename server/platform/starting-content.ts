@@ -3,17 +3,21 @@ import { seededRows } from '../db/schema/platform';
 import type { Transaction } from './database';
 import { resolveServerPath } from './paths';
 
-/**
- * Reads `db/content/<collection>.json` and calls `insertRows` with the rows that were never seeded.
- * A row that the editor changed or deleted is therefore left alone. Table constraints validate the rows.
- */
-export async function seedCollection<Row>(
+type InsertRows<Row> = (rows: Row[]) => PromiseLike<unknown>;
+
+/** Reads `db/content/<collection>.json`. Table constraints validate the rows when they are inserted. */
+export async function readCollection<Row>(collection: string): Promise<Row[]> {
+  return JSON.parse(await readFile(resolveServerPath(`db/content/${collection}.json`), 'utf8'));
+}
+
+/** Calls `insertRows` with the rows that were never seeded, so an edited or deleted row is left alone. */
+export async function seedRows<Row>(
   tx: Transaction,
   collection: string,
+  rows: Row[],
   getKey: (row: Row) => string,
-  insertRows: (rows: Row[]) => PromiseLike<unknown>,
+  insertRows: InsertRows<Row>,
 ): Promise<void> {
-  const rows: Row[] = JSON.parse(await readFile(resolveServerPath(`db/content/${collection}.json`), 'utf8'));
   const recordedRows = await tx
     .insert(seededRows)
     .values(rows.map((row) => ({ collection, key: getKey(row) })))
@@ -21,4 +25,13 @@ export async function seedCollection<Row>(
     .returning({ key: seededRows.key });
   const newKeys = new Set(recordedRows.map(({ key }) => key));
   if (newKeys.size > 0) await insertRows(rows.filter((row) => newKeys.has(getKey(row))));
+}
+
+export async function seedCollection<Row>(
+  tx: Transaction,
+  collection: string,
+  getKey: (row: Row) => string,
+  insertRows: InsertRows<Row>,
+): Promise<void> {
+  await seedRows(tx, collection, await readCollection<Row>(collection), getKey, insertRows);
 }

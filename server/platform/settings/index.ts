@@ -48,6 +48,7 @@ export const settingsSchema = databaseSettingsSchema
     MAX_OPEN_JOBS: countField.default(12),
     JOB_DEADLINE_SECONDS: secondsField.default(90),
     JOB_LEASE_SECONDS: secondsField.default(10),
+    CHAT_DEADLINE_SECONDS: secondsField.default(45),
     SIGN_INS_PER_CLIENT_PER_HOUR: countField.default(60),
   })
   .superRefine(reportIncompleteGroups, { when: () => true });
