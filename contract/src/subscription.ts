@@ -13,6 +13,16 @@ export type SubscriptionStatus = (typeof SUBSCRIPTION_STATUSES)[number];
 export const STORE_PROVIDERS = ['app_store', 'play_store'] as const;
 export type StoreProvider = (typeof STORE_PROVIDERS)[number];
 
+/** The id of each plan's monthly subscription product, which is the same in both stores. */
+export const STORE_PRODUCT_IDS: Record<PaidPlan, string> = {
+  basic: 'renolark_basic_monthly',
+  pro: 'renolark_pro_monthly',
+};
+
+export function findPlanByProductId(productId: string): PaidPlan | undefined {
+  return PAID_PLANS.find((plan) => STORE_PRODUCT_IDS[plan] === productId);
+}
+
 /** An account that never subscribed has plan `none`, status `expired` and no period. */
 export const subscriptionSchema = z.object({
   plan: z.enum(PLANS),
@@ -21,6 +31,8 @@ export const subscriptionSchema = z.object({
   periodStart: timestampSchema.nullable(),
   periodEnd: timestampSchema.nullable(),
   cancelAtPeriodEnd: z.boolean(),
+  /** The plan that replaces `plan` at the next renewal, after a downgrade. */
+  nextPlan: z.enum(PAID_PLANS).nullable(),
   makeoversUsed: z.int(),
   analysesUsed: z.int(),
 });

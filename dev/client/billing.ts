@@ -16,6 +16,7 @@ export const devBilling: Billing = {
       periodStart: now,
       periodEnd: addMonths(now, 1),
       cancelAtPeriodEnd: false,
+      nextPlan: null,
       stateAt: now,
     };
     return { provider: 'app_store', receipt: JSON.stringify(purchase) };

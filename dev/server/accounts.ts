@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { subscriptions, usageCounters } from '../../server/db/schema/subscription';
 import { createSession, findOrCreateUser } from '../../server/features/auth';
 import type { Database } from '../../server/platform/database';
+import { getDevPaymentRef, getDevProviderRef } from '../shared/receipt';
 
 const accountStateSchema = z.object({
   email: emailSchema,
@@ -34,7 +35,9 @@ export function setAccountState(db: Database, state: AccountState): Promise<Sess
         periodStart,
         periodEnd,
         provider: 'app_store',
-        providerRef: `dev-${userId}`,
+        providerRef: getDevProviderRef(userId),
+        paymentRef: getDevPaymentRef(periodEnd),
+        isTestPurchase: true,
         cancelAtPeriodEnd: status === 'cancelled',
         stateAt: new Date(),
       });

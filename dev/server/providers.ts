@@ -1,16 +1,32 @@
 import { ApiError } from '../../server/platform/api-error';
 import type { Providers } from '../../server/platform/providers';
-import type { ReceiptVerifier } from '../../server/platform/providers/receipt-verifier';
-import { devPurchaseSchema } from '../shared/receipt';
+import type { IdentityClient } from '../../server/platform/providers/identity-client';
+import type { StoreClient } from '../../server/platform/providers/store-client';
+import { devIdentitySchema } from '../shared/identity-token';
+import { devPurchaseSchema, getDevPaymentRef } from '../shared/receipt';
 
-const devReceiptVerifier: ReceiptVerifier = {
+const devStoreClient: StoreClient = {
   async verifyReceipt(receipt) {
     try {
-      return devPurchaseSchema.parse(JSON.parse(receipt));
+      const purchase = devPurchaseSchema.parse(JSON.parse(receipt));
+      return { ...purchase, paymentRef: getDevPaymentRef(purchase.periodEnd), isTestPurchase: true };
     } catch {
       throw new ApiError('invalid_receipt', 'receipt is not a dev receipt');
     }
   },
 };
 
-export const devProviders: Providers = { receiptVerifiers: { app_store: devReceiptVerifier } };
+const devIdentityClient: IdentityClient = {
+  async verifyIdentityToken(identityToken) {
+    try {
+      return devIdentitySchema.parse(JSON.parse(identityToken));
+    } catch {
+      throw new ApiError('invalid_identity_token', 'identityToken is not a dev identity token');
+    }
+  },
+};
+
+export const devProviders: Providers = {
+  storeClients: { app_store: devStoreClient },
+  identityClients: { apple: devIdentityClient, google: devIdentityClient },
+};

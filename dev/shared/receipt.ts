@@ -5,6 +5,7 @@ import { z } from 'zod';
 export const devPurchaseSchema = z.object({
   providerRef: z.string(),
   plan: z.enum(PAID_PLANS),
+  nextPlan: z.enum(PAID_PLANS).nullable().default(null),
   status: z.enum(SUBSCRIPTION_STATUSES),
   periodStart: z.coerce.date(),
   periodEnd: z.coerce.date(),
@@ -13,3 +14,9 @@ export const devPurchaseSchema = z.object({
 });
 
 export type DevPurchase = z.infer<typeof devPurchaseSchema>;
+
+/** The dev store has one subscription per user. */
+export const getDevProviderRef = (userId: string): string => `dev-${userId}`;
+
+/** In the dev store only a payment moves `periodEnd`, which therefore identifies it. */
+export const getDevPaymentRef = (periodEnd: Date): string => periodEnd.toISOString();

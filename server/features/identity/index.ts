@@ -1,3 +1,12 @@
 import type { Feature } from '../../platform/feature';
+import { deleteExpiredNonces } from './nonces';
+import { createRevocationTask } from './refresh-tokens';
+import { registerIdentityRoutes } from './routes';
 
-export const identityFeature: Feature = {};
+export { listIdentities, unlinkIdentities } from './identities';
+
+export const identityFeature: Feature = {
+  registerRoutes: registerIdentityRoutes,
+  createTasks: createRevocationTask,
+  runMaintenance: deleteExpiredNonces,
+};

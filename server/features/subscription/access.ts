@@ -6,7 +6,7 @@ import {
   type JobKind,
   type Subscription,
 } from '@renolark/contract';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import { subscriptions, usageCounters } from '../../db/schema/subscription';
 import { ApiError } from '../../platform/api-error';
 import type { Queryable } from '../../platform/database';
@@ -18,6 +18,7 @@ const NO_SUBSCRIPTION: Subscription = {
   periodStart: null,
   periodEnd: null,
   cancelAtPeriodEnd: false,
+  nextPlan: null,
   makeoversUsed: 0,
   analysesUsed: 0,
 };
@@ -28,25 +29,33 @@ const DENIAL_MESSAGES: Record<AccessDenial, string> = {
   quota_exceeded: `used and running jobs have reached the quota of ${BASIC_QUOTA} for this period`,
 };
 
-/** Returns the subscription as it applies now: expiry is derived from `periodEnd` on every read. */
+// A renewal fails at the end of a period, and both stores then retry the payment for at most 60 days.
+const IS_EXPIRED = sql<boolean>`CASE ${subscriptions.status}
+  WHEN 'expired' THEN true
+  WHEN 'past_due' THEN ${subscriptions.periodEnd} + interval '60 days' <= now()
+  ELSE ${subscriptions.periodEnd} <= now() END`;
+
+const ACCESS_RANK = sql`CASE
+  WHEN ${IS_EXPIRED} THEN 0
+  WHEN ${subscriptions.status} = 'past_due' THEN 1
+  WHEN ${subscriptions.plan} = 'basic' THEN 2
+  ELSE 3 END`;
+
+/** Returns the user's subscription that grants the most now. Expiry is derived on every read. */
 export async function getSubscription(db: Queryable, userId: string): Promise<Subscription> {
   const [row] = await db
-    .select({
-      stored: subscriptions,
-      usage: usageCounters,
-      hasPeriodEnded: sql<boolean>`${subscriptions.periodEnd} <= now()`,
-    })
+    .select({ stored: subscriptions, usage: usageCounters, isExpired: IS_EXPIRED })
     .from(subscriptions)
     .leftJoin(
       usageCounters,
       and(eq(usageCounters.userId, userId), eq(usageCounters.periodStart, subscriptions.periodStart)),
     )
-    .where(eq(subscriptions.userId, userId));
+    .where(eq(subscriptions.userId, userId))
+    .orderBy(desc(ACCESS_RANK), desc(subscriptions.periodEnd))
+    .limit(1);
   if (!row) return NO_SUBSCRIPTION;
 
-  const { stored, usage, hasPeriodEnded } = row;
-  // A renewal fails at the end of a period, so past_due outlasts periodEnd until the store resolves it.
-  const isExpired = stored.status === 'expired' || (hasPeriodEnded && stored.status !== 'past_due');
+  const { stored, usage, isExpired } = row;
   return {
     plan: isExpired ? 'none' : stored.plan,
     status: isExpired ? 'expired' : stored.status,
@@ -54,6 +63,7 @@ export async function getSubscription(db: Queryable, userId: string): Promise<Su
     periodStart: stored.periodStart.toISOString(),
     periodEnd: stored.periodEnd.toISOString(),
     cancelAtPeriodEnd: stored.cancelAtPeriodEnd,
+    nextPlan: isExpired ? null : stored.nextPlan,
     makeoversUsed: usage?.makeoversUsed ?? 0,
     analysesUsed: usage?.analysesUsed ?? 0,
   };

@@ -6,6 +6,7 @@ export function registerRoutes(api) {
     periodStart: '2030-05-03T12:00:00.000Z',
     periodEnd: '2030-06-03T12:00:00.000Z',
     cancelAtPeriodEnd: false,
+    nextPlan: null,
     makeoversUsed: 6,
     analysesUsed: 0,
   };
