@@ -1,3 +1,5 @@
+import { usePlannerStore } from '@/stores/planner';
+
 export function useUnsyncedEditCount(): number {
-  return 0;
+  return usePlannerStore((state) => state.queue.length);
 }

@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto';
+import { PLANNER_RECORD_PATHS } from '@renolark/contract';
+import { applyEdit } from '@/utils/planner/apply-edit';
+
+const createRecord = (fields) => ({ id: randomUUID(), updatedAt: '2020-01-01T00:00:00.000Z', ...fields });
+
+/** `phases` (each with `tasks`) and `shoppingItems` hold only the fields that differ from the defaults. */
+export function createProject({ phases = [], shoppingItems = [], ...fields } = {}) {
+  const project = createRecord({ name: 'Bathroom', roomType: 'bathroom', budgetEur: null, phaseOrder: [] });
+  const projectId = project.id;
+  const taskDefaults = { done: false, dueDate: null, proRequired: false, sourceKey: null };
+  const itemDefaults = {
+    quantity: 1,
+    unit: 'piece',
+    packSize: null,
+    priceEur: null,
+    retailerId: null,
+    url: null,
+    bought: false,
+    sourceKey: null,
+  };
+  return {
+    ...project,
+    createdAt: project.updatedAt,
+    revision: 1,
+    makeovers: [],
+    phases: phases.map(({ name, tasks = [] }, position) => {
+      const phase = createRecord({ projectId, name, position });
+      return {
+        ...phase,
+        tasks: tasks.map((task) => createRecord({ ...taskDefaults, phaseId: phase.id, ...task })),
+      };
+    }),
+    shoppingItems: shoppingItems.map((item) => createRecord({ ...itemDefaults, projectId, ...item })),
+    ...fields,
+  };
+}
+
+export function registerRoutes(api) {
+  const { records } = api;
+  records.projects = [];
+  records.retailers = [
+    { id: randomUUID(), name: 'OBI', searchUrlTemplate: 'https://www.obi.de/search/{q}/', categories: [] },
+    {
+      id: randomUUID(),
+      name: 'Hornbach',
+      searchUrlTemplate: 'https://www.hornbach.de/s/{q}',
+      categories: [],
+    },
+  ];
+
+  function saveEdit(action, kind, { id, updatedAt, projectId, ...fields }) {
+    projectId ??= records.projects.find((project) => JSON.stringify(project).includes(id))?.id;
+    records.projects = applyEdit(records.projects, { action, kind, id, projectId, fields }, updatedAt);
+  }
+
+  api.setRoute('GET /retailers', () => ({ items: records.retailers, nextCursor: null }));
+  api.setRoute('GET /projects', () => ({ items: records.projects, nextCursor: null }));
+  api.setRoute(
+    'GET /projects/:id',
+    ({ params }) => records.projects.find(({ id }) => id === params.id) ?? api.throwError('not_found'),
+  );
+  for (const [kind, path] of Object.entries(PLANNER_RECORD_PATHS)) {
+    api.setRoute(`POST ${path}`, ({ body }) => saveEdit('create', kind, body));
+    api.setRoute(`PATCH ${path}/:id`, ({ params, body }) => saveEdit('update', kind, { ...body, ...params }));
+    api.setRoute(`DELETE ${path}/:id`, ({ params }) => saveEdit('delete', kind, params));
+  }
+}
