@@ -16,7 +16,7 @@ export const analysisSummarySchema = z.object({
   title: z.string(),
   /** Quantities and costs assume the typical size of this room type. */
   roomType: roomTypeSchema,
-  /** `#RRGGBB` values, the most frequent first. */
+  /** `#RRGGBB` values, from light to dark. */
   colors: z.array(z.string()),
   costMinEur: z.number(),
   costMaxEur: z.number(),

@@ -1,3 +1,4 @@
 import type { Feature } from '../../platform/feature';
+import { registerChatRoutes } from './routes';
 
-export const chatFeature: Feature = {};
+export const chatFeature: Feature = { registerRoutes: registerChatRoutes };
