@@ -5,6 +5,7 @@ import { revokeToken } from '@/services/auth';
 import { setCredentials } from '@/services/http';
 import { deleteToken, readToken, writeToken } from '@/services/token-storage';
 import { clearLocalData } from './local-data';
+import { useSignInStore } from './sign-in';
 
 interface SessionState {
   isRestored: boolean;
@@ -49,9 +50,14 @@ export async function startSession(session: Session): Promise<void> {
   setSession(session);
 }
 
+/** Removes the token and all of the user's data from the device, without contacting the server. */
+export async function clearSession(): Promise<void> {
+  useSignInStore.setState({ pendingEmail: null });
+  await dropToken().finally(clearLocalData);
+}
+
 /** Works offline too: the token then cannot be revoked, and expires on its own. */
 export async function signOut(): Promise<void> {
   revokeToken().catch(() => undefined);
-  await dropToken();
-  await clearLocalData();
+  await clearSession();
 }

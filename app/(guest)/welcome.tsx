@@ -1,9 +1,11 @@
-import { emailSchema } from '@renolark/contract';
+import { emailSchema, type IdentityProvider } from '@renolark/contract';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { IdentityButtons } from '@/components/account/IdentityButtons';
+import { LegalLinks } from '@/components/account/LegalLinks';
 import { WelcomeHero } from '@/components/auth/WelcomeHero';
 import { Screen } from '@/components/layout/Screen';
 import { TabHeader } from '@/components/layout/TabHeader';
@@ -12,6 +14,7 @@ import { ErrorBanner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
 import { Text } from '@/components/ui/Text';
+import { useIdentitySignIn } from '@/hooks/account/useIdentitySignIn';
 import { useRequestOtpCode } from '@/hooks/auth/useOtpSignIn';
 
 export default function WelcomeScreen(): ReactElement {
@@ -19,12 +22,23 @@ export default function WelcomeScreen(): ReactElement {
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const [emailText, setEmailText] = useState('');
   const [wasSubmitted, setWasSubmitted] = useState(false);
-  const request = useRequestOtpCode();
+  const codeRequest = useRequestOtpCode();
+  const identitySignIn = useIdentitySignIn();
+  const isBusy = codeRequest.isPending || identitySignIn.isPending;
   const email = emailSchema.safeParse(emailText).data;
 
   function submitEmail(): void {
     setWasSubmitted(true);
-    if (email && !request.isPending) request.mutate(email, { onSuccess: () => router.push('/code') });
+    if (!email || isBusy) return;
+    identitySignIn.reset();
+    codeRequest.mutate(email, { onSuccess: () => router.push('/code') });
+  }
+
+  function signInWith(provider: IdentityProvider): void {
+    if (isBusy) return;
+    setWasSubmitted(false);
+    codeRequest.reset();
+    identitySignIn.mutate(provider);
   }
 
   return (
@@ -39,7 +53,7 @@ export default function WelcomeScreen(): ReactElement {
         </Text>
       </View>
       <View className="gap-3">
-        <ErrorBanner error={request.error} />
+        <ErrorBanner error={codeRequest.error ?? identitySignIn.error} />
         <Field
           label={t('auth.emailLabel')}
           placeholder={t('auth.emailPlaceholder')}
@@ -55,9 +69,19 @@ export default function WelcomeScreen(): ReactElement {
         />
         <Button
           label={t('auth.sendCode')}
-          busyLabel={request.isPending && t('auth.sendingCode')}
+          busyLabel={codeRequest.isPending && t('auth.sendingCode')}
           onPress={submitEmail}
         />
+        <IdentityButtons
+          busyProvider={identitySignIn.isPending ? identitySignIn.variables : undefined}
+          onSelect={signInWith}
+        />
+        <View className="-mb-4 mt-1">
+          <Text variant="fine" tone="ink-faint" className="text-center">
+            {t('auth.agreement')}
+          </Text>
+          <LegalLinks className="-mt-2" />
+        </View>
       </View>
     </Screen>
   );

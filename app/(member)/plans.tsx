@@ -1,34 +1,34 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { PAID_PLANS } from '@renolark/contract';
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { PlanChooser } from '@/components/account/plans/PlanChooser';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
-import { ErrorBanner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { Text } from '@/components/ui/Text';
-import { useOffers } from '@/hooks/account/useOffers';
-import { usePurchase } from '@/hooks/account/usePurchase';
-import { goBack } from '@/utils/navigation';
+import { QueryState } from '@/components/ui/QueryState';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { refreshSubscription, useSubscription } from '@/hooks/quota/useSubscription';
 
 export default function PlansScreen(): ReactElement {
-  const { t } = useTranslation();
-  const offers = useOffers();
-  const purchase = usePurchase();
+  const params = useLocalSearchParams<{ plan?: string }>();
+  const query = useSubscription();
+  // The store can change the subscription at any time, and a purchase must not start from a stale one.
+  useEffect(() => void refreshSubscription(), []);
+
+  if (query.data) {
+    return (
+      <PlanChooser subscription={query.data} initialPlan={PAID_PLANS.find((plan) => plan === params.plan)} />
+    );
+  }
+  const skeleton = (
+    <>
+      <Skeleton className="mb-2 h-9 w-3/4" />
+      <Skeleton className="h-44" />
+      <Skeleton className="h-44" />
+    </>
+  );
   return (
     <Screen header={<Header isModal />}>
-      <Text role="heading" variant="page">
-        {t('plans.title')}
-      </Text>
-      <ErrorBanner error={purchase.error} />
-      {offers.data?.map(({ plan, displayPrice }) => (
-        <Card key={plan} className="gap-3">
-          <Text variant="poster">{displayPrice}</Text>
-          <Button
-            label={t('plans.subscribe', { plan: t(`plans.names.${plan}`) })}
-            onPress={() => purchase.mutate(plan, { onSuccess: () => goBack() })}
-          />
-        </Card>
-      ))}
+      <QueryState query={query} skeleton={skeleton} />
     </Screen>
   );
 }

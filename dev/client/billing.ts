@@ -1,24 +1,43 @@
-import { addMonths } from 'date-fns/addMonths';
-import type { Billing } from '@/services/platform/types';
-import type { DevPurchase } from '../shared/receipt';
+import type { Billing, StoreTransaction } from '@/services/platform/types';
+import { fetchSubscription } from '@/services/subscription';
+import { useSessionStore } from '@/stores/session';
+import { getDevProviderRef } from '../shared/receipt';
+import { requestManageAction } from './ManageSheet';
+import { applyPurchase, convertToStoreState, type StoreState } from './store-state';
+
+async function fetchStoreState(): Promise<StoreState | null> {
+  return convertToStoreState(await fetchSubscription());
+}
+
+function createTransaction(state: StoreState): StoreTransaction {
+  const providerRef = getDevProviderRef(useSessionStore.getState().session?.user.id ?? '');
+  return {
+    receipt: { provider: 'app_store', receipt: JSON.stringify({ providerRef, ...state }) },
+    finish: async () => undefined,
+  };
+}
 
 export const devBilling: Billing = {
+  provider: 'app_store',
   getOffers: async () => [
     { plan: 'basic', displayPrice: '€9.99' },
     { plan: 'pro', displayPrice: '€19.99' },
   ],
-  async purchase(plan, userId) {
-    const now = new Date();
-    const purchase: DevPurchase = {
-      providerRef: `dev-${userId}`,
-      plan,
-      status: 'active',
-      periodStart: now,
-      periodEnd: addMonths(now, 1),
-      cancelAtPeriodEnd: false,
-      nextPlan: null,
-      stateAt: now,
+  async purchase(plan) {
+    return {
+      status: 'purchased',
+      transaction: createTransaction(applyPurchase(await fetchStoreState(), plan)),
     };
-    return { provider: 'app_store', receipt: JSON.stringify(purchase) };
   },
+  async restore() {
+    const state = await fetchStoreState();
+    return state ? [createTransaction(state)] : [];
+  },
+  async manage() {
+    const action = await requestManageAction();
+    const state = await fetchStoreState();
+    return action && state ? [createTransaction(action.apply(state))] : [];
+  },
+  getUnfinishedTransactions: async () => [],
+  watchTransactions: () => () => undefined,
 };

@@ -10,7 +10,7 @@ export const devPurchaseSchema = z.object({
   periodStart: z.coerce.date(),
   periodEnd: z.coerce.date(),
   cancelAtPeriodEnd: z.boolean(),
-  stateAt: z.coerce.date(),
+  stateAt: z.coerce.date().default(() => new Date()),
 });
 
 export type DevPurchase = z.infer<typeof devPurchaseSchema>;

@@ -1,6 +1,7 @@
 import { execFile } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
+import { DEV_SUPPORT_EMAIL } from '../../dev/server/expo-process';
 
 export const WEB_BUILD_DIRECTORY = fileURLToPath(new URL('../../dev/dist', import.meta.url));
 
@@ -14,6 +15,7 @@ export default async function buildWebApp() {
       EXPO_NO_TELEMETRY: '1',
       EXPO_PUBLIC_API_URL: 'API_URL_PLACEHOLDER',
       EXPO_PUBLIC_DEV_PAGE_URL: 'DEV_PAGE_URL_PLACEHOLDER',
+      EXPO_PUBLIC_SUPPORT_EMAIL: DEV_SUPPORT_EMAIL,
     },
   });
 }

@@ -4,6 +4,13 @@ export const TEST_SESSION = {
 };
 
 export function registerRoutes(api) {
+  api.records.account = { ...TEST_SESSION.user, identities: [] };
+  api.setRoute('GET /account', () => api.records.account);
+  api.setRoute('DELETE /account', () => undefined);
+  api.setRoute('GET /auth/providers', () => ({ providers: ['apple', 'google'] }));
+  api.setRoute('POST /auth/nonce', () => ({ nonce: 'test-nonce' }));
+  api.setRoute('POST /auth/apple', () => TEST_SESSION);
+  api.setRoute('POST /auth/google', () => TEST_SESSION);
   api.setRoute('POST /auth/otp/request', () => undefined);
   api.setRoute('POST /auth/otp/verify', () => TEST_SESSION);
   api.setRoute('POST /auth/sign-out', () => undefined);

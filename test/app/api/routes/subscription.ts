@@ -11,4 +11,8 @@ export function registerRoutes(api) {
     analysesUsed: 0,
   };
   api.setRoute('GET /subscription', () => api.records.subscription);
+  // A dev receipt is JSON that holds the subscription's fields.
+  api.setRoute('POST /subscription/receipt', ({ body }) =>
+    Object.assign(api.records.subscription, JSON.parse(body.receipt)),
+  );
 }
