@@ -1,10 +1,11 @@
-import type { SafetyTopic, SafetyWarning } from '@renolark/contract';
-import { and, eq, inArray, or, sql } from 'drizzle-orm';
-import { safetyMessages, safetyRules } from '../../db/schema/safety';
+import { SAFETY_TOPICS, type SafetyTopic, type SafetyWarning } from '@renolark/contract';
 import type { Queryable } from '../../platform/database';
+import { findMatchedRules } from './rule-matching';
+import { loadRuleSet, type Message, type RuleSet } from './rule-set';
 
 interface SafetyInput {
   userText?: string;
+  /** Each is checked separately, so that words of two material names never combine. */
   modelTexts?: string[];
   modelTopics?: SafetyTopic[];
 }
@@ -14,33 +15,38 @@ interface SafetyResult {
   asbestosNote: string | null;
 }
 
-/** Joins the topics that the rules find in the user's and the model's text with the model's own flags. */
+function findMessages(ruleSet: RuleSet, text: string): Message[] {
+  const messageKeys = new Set(findMatchedRules(ruleSet, text).map(({ messageKey }) => messageKey));
+  return ruleSet.messages.filter(({ key }) => messageKeys.has(key));
+}
+
+/**
+ * Joins the topics that the rules find in the user's and the model's text with the model's own flags.
+ * Returns one warning for each topic, an emergency first. Only `userText` can raise an emergency.
+ */
 export async function checkSafety(
   db: Queryable,
   { userText = '', modelTexts = [], modelTopics = [] }: SafetyInput,
 ): Promise<SafetyResult> {
-  const text = [userText, ...modelTexts].join('. ');
-  const matchedKeys = db
-    .select({ key: safetyRules.messageKey })
-    .from(safetyRules)
-    .where(sql`${text} ~* ${safetyRules.pattern}`);
-  const isFlaggedByModel = and(
-    eq(safetyMessages.level, 'warning'),
-    inArray(safetyMessages.topic, modelTopics),
-  );
-  const messages = await db
-    .select()
-    .from(safetyMessages)
-    .where(or(inArray(safetyMessages.key, matchedKeys), isFlaggedByModel))
-    .orderBy(safetyMessages.topic);
+  const ruleSet = await loadRuleSet(db);
+  const userMessages = findMessages(ruleSet, userText);
+  const messages = [...userMessages, ...modelTexts.flatMap((text) => findMessages(ruleSet, text))];
+  const matchedTopics = messages.filter(({ level }) => level !== 'note').map(({ topic }) => topic);
+  const topics = new Set([...matchedTopics, ...modelTopics]);
+
+  const emergencies = userMessages.filter(({ level }) => level === 'emergency');
+  const warnings = ruleSet.messages
+    .filter(({ level, topic }) => level === 'warning' && topics.has(topic))
+    .filter(({ topic }) => !emergencies.some((emergency) => emergency.topic === topic))
+    .sort((a, b) => SAFETY_TOPICS.indexOf(a.topic) - SAFETY_TOPICS.indexOf(b.topic));
+  const note = messages.find(({ level, topic }) => level === 'note' && !topics.has(topic));
+
   return {
-    safetyWarnings: messages
-      .filter(({ level }) => level !== 'note')
-      .map((message) => ({
-        topic: message.topic,
-        text: message.text,
-        emergency: message.level === 'emergency',
-      })),
-    asbestosNote: messages.find(({ level }) => level === 'note')?.text ?? null,
+    safetyWarnings: [...emergencies, ...warnings].map(({ topic, text, level }) => ({
+      topic,
+      text,
+      emergency: level === 'emergency',
+    })),
+    asbestosNote: note?.text ?? null,
   };
 }

@@ -1,8 +1,7 @@
 import { safetyCheckRequestSchema, safetyCheckResponseSchema } from '@renolark/contract';
-import { safetyMessages, safetyRules } from '../../db/schema/safety';
 import type { Feature } from '../../platform/feature';
-import { seedCollection } from '../../platform/starting-content';
 import { checkSafety } from './check';
+import { seedSafetyContent } from './seed';
 
 export { checkSafety } from './check';
 export { SAFETY_TOPICS_PROMPT } from './prompt';
@@ -15,18 +14,5 @@ export const safetyFeature: Feature = {
       ({ body }) => checkSafety(db, { userText: body.text }),
     );
   },
-  async seedContent(tx) {
-    await seedCollection<typeof safetyMessages.$inferInsert>(
-      tx,
-      'safety-messages',
-      (row) => row.key,
-      (rows) => tx.insert(safetyMessages).values(rows),
-    );
-    await seedCollection<typeof safetyRules.$inferInsert>(
-      tx,
-      'safety-rules',
-      (row) => row.key,
-      (rows) => tx.insert(safetyRules).values(rows),
-    );
-  },
+  seedContent: seedSafetyContent,
 };
