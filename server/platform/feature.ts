@@ -17,6 +17,8 @@ declare module 'fastify' {
     isPublic?: boolean;
     /** Answers 404 instead of 401 without a valid token. */
     isHiddenWithoutToken?: boolean;
+    /** The handler checks the token in its own query, which saves a database round trip. */
+    isAuthenticatedByHandler?: boolean;
   }
   interface FastifyRequest {
     /** The authenticated user; empty on a public route. */

@@ -4,7 +4,12 @@ import { rateLimits } from '../../db/schema/platform';
 import type { Feature } from '../../platform/feature';
 import { registerAuthRoutes } from './routes';
 
-export { requireAuthentication } from './authentication';
+export {
+  createUnauthorizedError,
+  IS_CURRENT_SESSION,
+  readTokenHash,
+  requireAuthentication,
+} from './authentication';
 export { createSession, revokeAllSessions } from './sessions';
 export { findOrCreateUser, lockUser, lockUserOrThrow } from './users';
 

@@ -2,7 +2,7 @@ import { otpRequestSchema, otpVerifySchema, sessionSchema } from '@renolark/cont
 import type { ServerContext } from '../../platform/context';
 import { NO_CONTENT_RESPONSE, type Api } from '../../platform/feature';
 import type { RateLimit } from '../../platform/rate-limiter';
-import { readBearerToken } from './authentication';
+import { readTokenHash } from './authentication';
 import { consumeOtpCode, sendOtpCode } from './otp';
 import { createSession, revokeSession } from './sessions';
 import { findOrCreateUser } from './users';
@@ -35,7 +35,7 @@ export function registerAuthRoutes(api: Api, context: ServerContext): void {
   );
 
   api.post('/auth/sign-out', { schema: { response: NO_CONTENT_RESPONSE } }, async (request, reply) => {
-    await revokeSession(db, readBearerToken(request));
+    await revokeSession(db, readTokenHash(request));
     reply.status(204);
   });
 }

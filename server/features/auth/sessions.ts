@@ -20,8 +20,8 @@ export async function createSession(db: Queryable, user: User): Promise<Session>
   return { token, user };
 }
 
-export async function revokeSession(db: Queryable, token: string): Promise<void> {
-  await db.delete(sessions).where(eq(sessions.tokenHash, hashToken(token)));
+export async function revokeSession(db: Queryable, tokenHash: string): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
 }
 
 export async function revokeAllSessions(db: Queryable, userId: string): Promise<void> {

@@ -39,9 +39,10 @@ async function findEarlierJob(tx: Transaction, request: JobRequest): Promise<Adm
   return job;
 }
 
-async function assertSpareCapacity(tx: Transaction, maxOpenJobs: number): Promise<void> {
+/** Counts the job that `tx` inserted too. Its lock serialises all admissions, so call it late. */
+async function assertWithinCapacity(tx: Transaction, maxOpenJobs: number): Promise<void> {
   await tx.execute(sql`SELECT pg_advisory_xact_lock(hashtext('renolark_job_capacity'))`);
-  if ((await tx.$count(jobs, and(IS_OPEN, not(IS_OVERDUE)))) >= maxOpenJobs) {
+  if ((await tx.$count(jobs, and(IS_OPEN, not(IS_OVERDUE)))) > maxOpenJobs) {
     throw new ApiError('busy', `server is at its limit of ${maxOpenJobs} open jobs`, 20);
   }
 }
@@ -72,7 +73,6 @@ export function admitJob(
         20,
       );
     }
-    await assertSpareCapacity(tx, settings.MAX_OPEN_JOBS);
 
     const job = getOnlyRow(
       await tx
@@ -91,6 +91,7 @@ export function admitJob(
     );
     await request.insertDetails(tx, job.id, subscription.plan);
     await enqueueJob(tx, job);
+    await assertWithinCapacity(tx, settings.MAX_OPEN_JOBS);
     // Last, so that a request rejected above does not count as a start.
     await rateLimiter.consume(STARTS_PER_USER, userId);
     return job;

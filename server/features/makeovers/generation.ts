@@ -1,4 +1,5 @@
 import { eq } from 'drizzle-orm';
+import pLimit from 'p-limit';
 import { z } from 'zod';
 import { makeovers } from '../../db/schema/makeovers';
 import { projects } from '../../db/schema/planner';
@@ -16,6 +17,9 @@ import {
 import { readImage } from '../media';
 import { checkSafety } from '../safety';
 import { buildEditPrompt, buildShoppingListPrompt, makeoverPlanSchema, PLAN_PROMPT } from './prompts';
+
+// Bounds the number of full-size photos in memory when many jobs start together.
+const limitResizing = pLimit(2);
 
 /** Plans the changes, then edits the image and lists the materials concurrently from that one plan. */
 export const generateMakeover: JobHandler = async (
@@ -36,10 +40,8 @@ export const generateMakeover: JobHandler = async (
       .where(eq(makeovers.id, job.id)),
   );
   const imageModel = imageModels[quality];
-  const photo = await resizeToJpeg(
-    await readImage(files, job.sourceMediaId, 'full'),
-    imageModel.inputSize,
-    'cover',
+  const photo = await limitResizing(async () =>
+    resizeToJpeg(await readImage(files, job.sourceMediaId, 'full'), imageModel.inputSize, 'cover'),
   );
 
   const [plan, priceBook] = await Promise.all([

@@ -6,6 +6,8 @@ import {
   type Page,
 } from '@renolark/contract';
 import { and, eq, inArray, sql } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
+import { sessions } from '../../db/schema/auth';
 import { jobs } from '../../db/schema/jobs';
 import { makeovers } from '../../db/schema/makeovers';
 import { createNotFoundError } from '../../platform/api-error';
@@ -18,6 +20,7 @@ import {
   PAGE_QUERY_LIMIT,
 } from '../../platform/pagination';
 import type { Settings } from '../../platform/settings';
+import { createUnauthorizedError, IS_CURRENT_SESSION, readTokenHash } from '../auth';
 import { IS_OVERDUE, timeOutOverdueJobs } from '../jobs';
 import { listMaterialItems } from '../materials';
 import { buildMediaUrl } from '../media';
@@ -61,21 +64,26 @@ function createSummary(settings: Settings, row: MakeoverRow): MakeoverSummary {
   };
 }
 
-/** Prepares the polling query once, and returns a function that reads one of a user's makeovers. */
+/** Returns a function that authenticates a request and reads its makeover in one prepared query. */
 export function createMakeoverReader({
   db,
   settings,
-}: ServerContext): (userId: string, id: string) => Promise<Makeover> {
+}: ServerContext): (request: FastifyRequest, id: string) => Promise<Makeover> {
+  const sessionUser = db.select({ userId: sessions.userId }).from(sessions).where(IS_CURRENT_SESSION);
   const query = selectMakeovers(db)
-    .where(and(eq(jobs.id, sql.placeholder('id')), eq(jobs.userId, sql.placeholder('userId'))))
+    .where(and(eq(jobs.id, sql.placeholder('id')), eq(jobs.userId, sessionUser)))
     .prepare('read_makeover');
 
-  return async function readMakeover(userId, id) {
-    const [row] = await query.execute({ id, userId });
-    if (!row) throw createNotFoundError('makeover', id);
+  return async function readMakeover(request, id) {
+    const tokenHash = readTokenHash(request);
+    const [row] = await query.execute({ id, tokenHash });
+    if (!row) {
+      const [session] = await sessionUser.execute({ tokenHash });
+      throw session ? createNotFoundError('makeover', id) : createUnauthorizedError();
+    }
     if (row.isOverdue) {
       await timeOutOverdueJobs(db, eq(jobs.id, id));
-      return readMakeover(userId, id);
+      return readMakeover(request, id);
     }
     const roomSize = row.roomSize ?? TYPICAL_ROOM_SIZES[row.roomType];
     return {

@@ -58,11 +58,16 @@ export function registerMakeoverRoutes(api: Api, context: ServerContext): void {
 
   api.get(
     '/makeovers/:id',
-    { logLevel: 'warn', schema: { params: idParamsSchema, response: { 200: makeoverSchema } } },
-    ({ userId, params: { id }, headers }) => {
-      const waitMs = parseWaitMs(headers.prefer);
-      if (waitMs === 0) return readMakeover(userId, id);
-      return readJobWhenChanged(api, id, waitMs, () => readMakeover(userId, id));
+    {
+      logLevel: 'warn',
+      config: { isAuthenticatedByHandler: true },
+      schema: { params: idParamsSchema, response: { 200: makeoverSchema } },
+    },
+    (request) => {
+      const { id } = request.params;
+      const waitMs = parseWaitMs(request.headers.prefer);
+      if (waitMs === 0) return readMakeover(request, id);
+      return readJobWhenChanged(api, id, waitMs, () => readMakeover(request, id));
     },
   );
 
@@ -71,7 +76,7 @@ export function registerMakeoverRoutes(api: Api, context: ServerContext): void {
     { schema: { params: idParamsSchema, body: updateMakeoverSchema, response: { 200: makeoverSchema } } },
     async (request) => {
       await updateMakeover(context.db, getJobRef(request), request.body);
-      return readMakeover(request.userId, request.params.id);
+      return readMakeover(request, request.params.id);
     },
   );
 

@@ -30,7 +30,7 @@ export async function encodeImage(source: Sharp, xmp?: string): Promise<EncodedI
     return xmp ? image.withXmp(xmp) : image;
   };
   const [full, thumbnail] = await Promise.all([
-    openPixels().jpeg({ quality: 85 }).toBuffer(),
+    openPixels().jpeg({ quality: 85, optimiseCoding: false }).toBuffer(),
     openPixels()
       .resize(THUMBNAIL_EDGE_PX, THUMBNAIL_EDGE_PX, { fit: 'inside', withoutEnlargement: true })
       .jpeg({ quality: 80 })

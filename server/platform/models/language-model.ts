@@ -78,7 +78,7 @@ export function createLanguageModel(endpoint: ModelEndpoint, reasoningEffort?: s
       const content = await sendModelRequest({
         endpoint,
         path: '/v1/chat/completions',
-        body: new Blob([JSON.stringify(payload)], { type: 'application/json' }),
+        body: JSON.stringify(payload),
         signal,
         readResponse: readContent,
       });

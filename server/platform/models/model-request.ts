@@ -12,7 +12,8 @@ export interface ModelEndpoint {
 interface ModelRequest<Result> {
   endpoint: ModelEndpoint;
   path: string;
-  body: FormData | Blob;
+  /** A string is sent as JSON. */
+  body: FormData | string;
   signal: AbortSignal;
   readResponse(response: Response): Promise<Result>;
 }
@@ -35,12 +36,16 @@ export function parseModelJson<Value>(text: string, schema: z.ZodType<Value>): V
 /** POSTs to a model server. Retries connection errors, 429 and 503 until `signal` aborts. */
 export async function sendModelRequest<Result>(request: ModelRequest<Result>): Promise<Result> {
   const { endpoint, path, body, signal, readResponse } = request;
-  const headers = endpoint.apiKey ? { authorization: `Bearer ${endpoint.apiKey}` } : undefined;
+  const headers = new Headers();
+  if (endpoint.apiKey) headers.set('authorization', `Bearer ${endpoint.apiKey}`);
+  if (typeof body === 'string') headers.set('content-type', 'application/json');
+  // Without `redirect` and `window`, fetch retains a second copy of the body for a possible redirect.
+  const options: RequestInit = { method: 'POST', headers, body, signal, redirect: 'error', window: null };
 
   for (let attempt = 1; ; attempt += 1) {
     let delayMs = Math.min(INITIAL_BACKOFF_MS * 2 ** (attempt - 1), MAX_BACKOFF_MS);
     try {
-      const response = await fetch(endpoint.url + path, { method: 'POST', headers, body, signal });
+      const response = await fetch(endpoint.url + path, options);
       if (response.ok) return await readResponse(response);
       const errorBody = await response.text();
       if (!RETRYABLE_STATUSES.includes(response.status)) {
