@@ -3,7 +3,6 @@ import {
   createPageSchema,
   makeoverSchema,
   makeoverSummarySchema,
-  POLL_INTERVAL_SECONDS,
   type CreatedMakeover,
   type CreateMakeoverRequest,
   type Makeover,
@@ -14,9 +13,8 @@ import {
   type UpdateMakeoverRequest,
 } from '@renolark/contract';
 import { fetchJson, sendRequest } from './http';
+import { pollJob } from './job-polling';
 
-const POLL_INTERVAL_MS = POLL_INTERVAL_SECONDS * 1000;
-const POLL_TIMEOUT_MS = 8000;
 const makeoverPageSchema = createPageSchema(makeoverSummarySchema);
 
 export function createMakeover(
@@ -39,25 +37,8 @@ export function fetchMakeover(id: string): Promise<Makeover> {
   return fetchJson(makeoverSchema, { url: `/makeovers/${encodeURIComponent(id)}` });
 }
 
-/** A held poll. It settles as soon as the status changes, and otherwise no earlier than the poll interval. */
-export async function pollMakeover({ id, status }: Makeover, signal: AbortSignal): Promise<Makeover> {
-  const intervalEndMs = Date.now() + POLL_INTERVAL_MS;
-  const waitForIntervalEnd = (): Promise<void> =>
-    new Promise((resolve) => setTimeout(resolve, Math.min(POLL_INTERVAL_MS, intervalEndMs - Date.now())));
-  try {
-    const headers = { Prefer: `wait=${POLL_INTERVAL_SECONDS}` };
-    const makeover = await fetchJson(makeoverSchema, {
-      url: `/makeovers/${id}`,
-      headers,
-      timeout: POLL_TIMEOUT_MS,
-      signal,
-    });
-    if (makeover.status === status) await waitForIntervalEnd();
-    return makeover;
-  } catch (error) {
-    await waitForIntervalEnd();
-    throw error;
-  }
+export function pollMakeover({ id, status }: Makeover, signal: AbortSignal): Promise<Makeover> {
+  return pollJob(makeoverSchema, `/makeovers/${id}`, status, signal);
 }
 
 export function updateMakeover(id: string, data: UpdateMakeoverRequest): Promise<Makeover> {

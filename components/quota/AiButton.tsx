@@ -10,8 +10,7 @@ export function AiButton({
   onPress,
   ...buttonProps
 }: ButtonProps & { feature: AiFeature }): ReactElement {
-  const { lock, requestAccess } = useAiAccess(feature);
-  const needsPlan = lock === 'plan_required' || lock === 'payment_failed';
+  const { lock, needsPlan, requestAccess } = useAiAccess(feature);
   function handlePress(): void {
     if (requestAccess()) onPress();
   }

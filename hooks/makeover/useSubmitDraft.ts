@@ -9,6 +9,7 @@ import {
   useDraftStore,
   type DraftPhoto,
 } from '@/stores/makeover-draft';
+import { resolveSyncedProjectId } from '@/stores/planner';
 import { getErrorCode } from '@/utils/errors';
 import { refreshMakeoverLists } from './makeover-cache';
 
@@ -34,8 +35,9 @@ export function useSubmitDraft(): DraftSubmission {
 
   async function submitDraft({ photo, ...fields }: CompleteDraft): Promise<CreatedMakeover> {
     const idempotencyKey = getDraftIdempotencyKey();
+    const projectId = await resolveSyncedProjectId(fields.projectId);
     const submitWith = (sourceImageUrl: string): Promise<CreatedMakeover> =>
-      createMakeover({ ...fields, sourceImageUrl }, idempotencyKey);
+      createMakeover({ ...fields, projectId, sourceImageUrl }, idempotencyKey);
     try {
       return await submitWith(photo.uploadedUrl ?? (await uploadPhoto(photo)));
     } catch (error) {

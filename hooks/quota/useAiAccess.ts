@@ -12,6 +12,8 @@ export type AiLock = 'offline' | AccessDenial;
 interface AiAccess {
   /** Null while the plan is still loading, so that nothing looks locked by mistake. */
   lock: AiLock | null;
+  /** True when `lock` leads to Plans. */
+  needsPlan: boolean;
   /** Returns true when unlocked. Otherwise shows the offline notice, Plans or the upgrade sheet. */
   requestAccess(): boolean;
   /** Does the same for a denial by the server, and returns false for any other error. */
@@ -31,6 +33,7 @@ export function useAiAccess(feature: AiFeature): AiAccess {
   const lock = isOnline ? denial : 'offline';
   return {
     lock,
+    needsPlan: lock === 'plan_required' || lock === 'payment_failed',
     requestAccess() {
       if (lock) presentLock(lock, feature);
       return lock === null;

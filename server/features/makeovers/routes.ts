@@ -7,24 +7,18 @@ import {
   makeoverListQuerySchema,
   makeoverSchema,
   makeoverSummarySchema,
-  POLL_INTERVAL_SECONDS,
   reportRequestSchema,
   updateMakeoverSchema,
 } from '@renolark/contract';
 import type { ServerContext } from '../../platform/context';
 import { NO_CONTENT_RESPONSE, type Api } from '../../platform/feature';
+import { parseWaitMs } from '../../platform/prefer-header';
 import { deleteJob, readJobWhenChanged, reportJob, type JobRef } from '../jobs';
 import { createMakeover, updateMakeover } from './commands';
 import { createMakeoverReader, listMakeovers } from './queries';
 
 function getJobRef({ userId, params }: { userId: string; params: { id: string } }): JobRef {
   return { id: params.id, userId, kind: 'makeover' };
-}
-
-/** Reads `Prefer: wait=<seconds>` (RFC 7240), capped at the poll interval. */
-function parseWaitMs(preferHeader: unknown): number {
-  const waitSeconds = Number(/\bwait=(\d+)/i.exec(String(preferHeader))?.[1] ?? 0);
-  return Math.min(waitSeconds, POLL_INTERVAL_SECONDS) * 1000;
 }
 
 export function registerMakeoverRoutes(api: Api, context: ServerContext): void {
