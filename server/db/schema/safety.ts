@@ -39,15 +39,6 @@ export const safetyMessages = pgTable(
   ],
 );
 
-export const safetyRules = pgTable('safety_rules', {
-  key: text().primaryKey(),
-  messageKey: text()
-    .notNull()
-    .references(() => safetyMessages.key, { onUpdate: 'cascade' }),
-  /** A case-insensitive PostgreSQL regular expression. */
-  pattern: text().notNull(),
-});
-
 export const safetyTermLists = pgTable(
   'safety_term_lists',
   {
