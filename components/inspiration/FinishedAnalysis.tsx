@@ -1,0 +1,98 @@
+import type { Analysis } from '@renolark/contract';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Screen } from '@/components/layout/Screen';
+import { AddMaterialsSheet } from '@/components/planner/AddMaterialsSheet';
+import { SafetyBanner } from '@/components/safety/SafetyBanner';
+import { Button } from '@/components/ui/Button';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { formatDate } from '@/utils/format';
+import { AnalysisHeader } from './AnalysisHeader';
+import { AnalysisMaterials } from './AnalysisMaterials';
+import { DeleteAnalysisButton } from './DeleteAnalysisButton';
+import { Screenshot } from './Screenshot';
+import { Swatch } from './Swatch';
+
+function Palette({ colors }: { colors: string[] }): ReactElement {
+  return (
+    <View className="flex-row flex-wrap gap-y-4">
+      {colors.map((hex) => (
+        <View key={hex} className="min-w-[33%] items-center gap-1.5">
+          <Swatch hex={hex} size={48} />
+          <Text selectable variant="fine" tone="ink-soft" isTabular>
+            {hex}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function FinishedAnalysis({ analysis }: { analysis: Analysis }): ReactElement {
+  const { t } = useTranslation();
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { id, imageUrl, title, description, roomType, createdAt, materials } = analysis;
+  const roomName = t(`common.rooms.${roomType}`);
+  const hasSelection = selectedIds.length > 0;
+  useAnnouncement(t('inspiration.result.ready'));
+
+  function handleAdded(): void {
+    setIsSheetOpen(false);
+    setSelectedIds([]);
+  }
+
+  return (
+    <Screen
+      header={<AnalysisHeader reportableId={id} />}
+      dock={
+        <Button
+          label={
+            hasSelection
+              ? t('inspiration.result.add', { count: selectedIds.length })
+              : t('inspiration.result.selectHint')
+          }
+          isDisabled={!hasSelection}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      }
+    >
+      <View className="gap-8">
+        <View className="gap-3">
+          <Screenshot url={imageUrl} />
+          <SafetyBanner warnings={analysis.safetyWarnings} />
+          <View className="gap-1">
+            <Text variant="detail" tone="ink-faint">
+              {[roomName, formatDate(createdAt), t('inspiration.result.madeByAi')].join(' · ')}
+            </Text>
+            <Text role="heading" aria-level={2} variant="section">
+              {title || roomName}
+            </Text>
+            <Text tone="ink-soft">{description}</Text>
+          </View>
+        </View>
+        <Section title={t('inspiration.result.colors')}>
+          <Palette colors={analysis.colors} />
+        </Section>
+        <AnalysisMaterials analysis={analysis} selectedIds={selectedIds} onSelectionChange={setSelectedIds} />
+        <View className="gap-4">
+          <Text variant="fine" tone="ink-faint">
+            {t('inspiration.result.disclaimer')}
+          </Text>
+          <DeleteAnalysisButton analysisId={id} />
+        </View>
+      </View>
+      {isSheetOpen && (
+        <AddMaterialsSheet
+          materials={materials.filter((item) => selectedIds.includes(item.id))}
+          roomType={roomType}
+          onAdded={handleAdded}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+}
