@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { IconLine } from '@/components/ui/IconLine';
 import { Text } from '@/components/ui/Text';
 
-export function ChatLockCard({ lock }: { lock: 'plan_required' | 'payment_failed' }): ReactElement {
+export function ChatLockCard({ hasPaymentFailed }: { hasPaymentFailed: boolean }): ReactElement {
   const { t } = useTranslation();
   return (
     <Card isFeatured className="gap-2">
@@ -14,14 +14,14 @@ export function ChatLockCard({ lock }: { lock: 'plan_required' | 'payment_failed
       <Text role="heading" aria-level={2} variant="section">
         {t('chat.intro.title')}
       </Text>
-      {lock === 'payment_failed' ? (
+      {hasPaymentFailed ? (
         <IconLine icon="card-outline" tone="caution" text={t('quota.payment_failed')} />
       ) : (
         <Text tone="ink-soft">{t('chat.intro.message')}</Text>
       )}
       <Button
         icon="lock-closed-outline"
-        label={t(`chat.locked.${lock}`)}
+        label={t(hasPaymentFailed ? 'chat.locked.fixPayment' : 'chat.locked.seePlans')}
         className="mt-2"
         onPress={() => router.push('/plans')}
       />

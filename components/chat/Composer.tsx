@@ -49,11 +49,10 @@ function ComposerNote({ lock, length }: { lock: AiLock | null; length: number })
 /** Has no `maxLength`, which would cut pasted text without notice. */
 export function Composer({ chatId, isBusy = false, onSend }: ComposerProps): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'chat.composer' });
-  const { lock, requestAccess } = useAiAccess('chat');
+  const { lock, needsPlan, requestAccess } = useAiAccess('chat');
   const draft = useChatDraftsStore((state) => state.draftsByChatId[chatId] ?? '');
   const [isFocused, setIsFocused] = useState(false);
   const text = draft.trim();
-  const needsPlan = lock === 'plan_required' || lock === 'payment_failed';
   const canSend = lock === null && text.length > 0 && text.length <= QUESTION_MAX_LENGTH;
   const isEnabled = canSend || needsPlan;
 

@@ -9,8 +9,7 @@ import { useAiAccess } from '@/hooks/quota/useAiAccess';
 /** Opens Inspiration even while locked, because earlier analyses stay readable. */
 export function InspirationRow(): ReactElement {
   const { t } = useTranslation();
-  const { lock } = useAiAccess('analysis');
-  const needsPlan = lock === 'plan_required' || lock === 'payment_failed';
+  const { needsPlan } = useAiAccess('analysis');
   return (
     <ListCard>
       <Row

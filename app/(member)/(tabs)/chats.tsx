@@ -25,10 +25,9 @@ const renderRow = ({ item }: { item: Chat }): ReactElement => <ChatRow chat={ite
 export default function ChatsScreen(): ReactElement {
   const { t } = useTranslation();
   const list = useChatList();
-  const { lock } = useAiAccess('chat');
+  const { lock, needsPlan } = useAiAccess('chat');
   const { startChat, pendingText, error } = useStartChat(openChat);
   const tabBarClearance = useTabBarClearance();
-  const needsPlan = lock === 'plan_required' || lock === 'payment_failed';
   return (
     <View className="flex-1 bg-canvas">
       <TabHeader title={t('chat.title')}>
@@ -49,7 +48,7 @@ export default function ChatsScreen(): ReactElement {
         contentContainerClassName="grow gap-3 px-5"
         ListHeaderComponent={
           <View className="gap-3">
-            {needsPlan && <ChatLockCard lock={lock} />}
+            {needsPlan && <ChatLockCard hasPaymentFailed={lock === 'payment_failed'} />}
             <RefreshErrorBanner query={list} />
             <ErrorBanner error={error} />
           </View>
