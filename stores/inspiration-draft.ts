@@ -3,6 +3,8 @@ import { registerResetHandler } from './local-data';
 
 export interface DraftScreenshot {
   uri: string;
+  /** A JPEG copy, which uploads faster than a PNG. It is encoded while the original is already shown. */
+  jpegUri: Promise<string>;
   /** One key per pick, so that a repeated submission cannot start a second analysis. */
   idempotencyKey: string;
   /** Set once the server has the image, so that it is never uploaded twice. */

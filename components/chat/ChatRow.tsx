@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { formatDate } from '@/utils/format';
@@ -16,14 +17,17 @@ export function ChatRow({ chat }: { chat: Chat }): ReactElement {
       <Touchable
         role="link"
         onPress={() => router.push(`/chat/${chat.id}`)}
-        className="flex-1 gap-1 rounded-card py-3.5 pl-4 pr-1"
+        className="flex-1 flex-row items-center gap-3 rounded-card py-3.5 pl-4"
       >
-        <Text variant="item" numberOfLines={2}>
-          {title}
-        </Text>
-        <Text variant="fine" tone="ink-faint">
-          {formatDate(chat.updatedAt)}
-        </Text>
+        <IconTile icon="chatbubble-outline" />
+        <View className="flex-1 gap-1">
+          <Text variant="item" numberOfLines={2}>
+            {title}
+          </Text>
+          <Text variant="fine" tone="ink-faint">
+            {formatDate(chat.updatedAt)}
+          </Text>
+        </View>
       </Touchable>
       <ChatMenu chatId={chat.id} label={t('chat.actions', { title })} surface="none" />
     </View>

@@ -59,7 +59,9 @@ export function ChatThread({ chatId }: { chatId: string }): ReactElement {
         <ChatMenu chatId={chatId} label={t('common.moreActions')} onDeleted={returnToChats} />
       </Header>
       {/* An unanswered question already shows the failure, with its own retry. */}
-      <View className="px-5">{exchanges[0]?.answer && <RefreshErrorBanner query={messageList} />}</View>
+      <View className="border-b border-groove px-5 pb-1">
+        {exchanges[0]?.answer && <RefreshErrorBanner query={messageList} />}
+      </View>
       {exchanges.length > 0 ? (
         <ExchangeList exchanges={exchanges} messageList={messageList} />
       ) : (

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RetailerLinkButton } from '@/components/materials/RetailerLinkButton';
-import { Icon, type IconName } from '@/components/ui/Icon';
+import type { IconName } from '@/components/ui/Icon';
+import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
 import { formatEuro } from '@/utils/format';
 
@@ -23,6 +24,9 @@ const CATEGORY_ICONS: Record<MaterialCategory, IconName> = {
   tools: 'hammer-outline',
 };
 
+/** Keeps an amount such as "25 kg" on one line. */
+const joinAmountsToUnits = (text: string): string => text.replace(/(\d) (?=\S{1,2}(?: |$))/g, '$1\u00A0');
+
 export function ProductCard({ product }: { product: ChatProduct }): ReactElement {
   const { t } = useTranslation();
   const { name, category, priceEur, retailerName, url } = product;
@@ -31,11 +35,9 @@ export function ProductCard({ product }: { product: ChatProduct }): ReactElement
       role="listitem"
       className="flex-row items-center gap-3 rounded-card border border-groove bg-panel p-3"
     >
-      <View className="h-10 w-10 items-center justify-center rounded-field bg-brass-wash">
-        <Icon name={CATEGORY_ICONS[category]} tone="brass" />
-      </View>
+      <IconTile icon={CATEGORY_ICONS[category]} />
       <View className="flex-1 gap-0.5">
-        <Text variant="label">{name}</Text>
+        <Text variant="label">{joinAmountsToUnits(name)}</Text>
         <Text variant="detail" tone="ink-soft" isTabular>
           {t('chat.estimatedPrice', { price: formatEuro(priceEur) })}
         </Text>

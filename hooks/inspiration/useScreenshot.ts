@@ -28,9 +28,9 @@ async function pickScreenshot(): Promise<PickOutcome> {
   if (typeof selection === 'string') return selection;
   assertUploadable(selection);
   const { uri, width, height } = await ensureDecodable(selection);
-  // The rectangle is the whole image: this only re-encodes it as a JPEG, which uploads faster than a PNG.
-  const jpegUri = await cropImage(uri, { originX: 0, originY: 0, width, height });
-  setDraftScreenshot({ uri: jpegUri, idempotencyKey: randomUUID(), uploadedUrl: null });
+  // The rectangle is the whole image. If encoding fails, the server judges the original.
+  const jpegUri = cropImage(uri, { originX: 0, originY: 0, width, height }).catch(() => uri);
+  setDraftScreenshot({ uri, jpegUri, idempotencyKey: randomUUID(), uploadedUrl: null });
   return 'ready';
 }
 
@@ -43,7 +43,7 @@ export function useSubmitScreenshot(): ScreenshotSubmission {
 
   async function uploadScreenshot(screenshot: DraftScreenshot): Promise<string> {
     setUploadProgress(0);
-    const { url } = await uploadImage(screenshot.uri, setUploadProgress).finally(() =>
+    const { url } = await uploadImage(await screenshot.jpegUri, setUploadProgress).finally(() =>
       setUploadProgress(undefined),
     );
     replaceSubmittedScreenshot(screenshot, { ...screenshot, uploadedUrl: url });
