@@ -33,20 +33,19 @@ function convertToAppError(error: unknown): AppError {
 /** Resolves to the unparsed response body, and rejects with an `AppError`. */
 export async function sendRequest(config: AxiosRequestConfig): Promise<unknown> {
   const requestCredentials = credentials;
-  try {
-    const response = await client.request({
-      ...config,
-      headers: { ...getAuthorizationHeaders(), ...config.headers },
-    });
-    const serverTimeMs = Number(response.headers['server-time']);
-    if (serverTimeMs) recordServerTime(serverTimeMs);
-    return response.data;
-  } catch (error) {
-    const appError = convertToAppError(error);
-    // A late 401 for an earlier token must not end the current session.
-    if (appError.code === 'unauthorized' && requestCredentials === credentials) credentials?.onUnauthorized();
-    throw appError;
+  const headers = { ...getAuthorizationHeaders(), ...config.headers };
+  const response = await client.request({ ...config, headers }).catch(convertToAppError);
+  // A response for an earlier session must neither be cached nor end the current session.
+  if (requestCredentials && requestCredentials !== credentials) {
+    throw new AppError('unauthorized', 'session ended while the request was in flight');
   }
+  if (response instanceof AppError) {
+    if (response.code === 'unauthorized') credentials?.onUnauthorized();
+    throw response;
+  }
+  const serverTimeMs = Number(response.headers['server-time']);
+  if (serverTimeMs) recordServerTime(serverTimeMs);
+  return response.data;
 }
 
 export async function fetchJson<Body>(schema: z.ZodType<Body>, config: AxiosRequestConfig): Promise<Body> {

@@ -11,6 +11,7 @@ interface ConfirmDialogProps extends PropsWithChildren {
   title: string;
   message: string;
   confirm: ButtonProps;
+  cancelLabel?: string;
   onCancel(): void;
 }
 
@@ -19,6 +20,7 @@ export function ConfirmDialog({
   title,
   message,
   confirm,
+  cancelLabel,
   onCancel,
   children,
 }: ConfirmDialogProps): ReactElement {
@@ -47,7 +49,7 @@ export function ConfirmDialog({
                 {children}
                 <View className="mt-2 gap-1">
                   <Button variant="deleting" {...confirm} />
-                  <Button variant="text" label={t('common.cancel')} onPress={onCancel} />
+                  <Button variant="text" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
                 </View>
               </View>
             </ScrollView>

@@ -67,9 +67,7 @@ test('the edit prompt has no angle brackets and keeps the viewpoint', async () =
 
 test("the materials call receives the plan's changes", async () => {
   const requests = await recordRequests();
-  expect(JSON.parse(requests.makeover_materials.body.messages[1].content[0].text).changes).toEqual(
-    PLAN.changes,
-  );
+  expect(JSON.parse(requests.makeover_materials.body.messages[1].content).changes).toEqual(PLAN.changes);
 });
 
 test('the wish reaches the model as one JSON value', async () => {

@@ -62,11 +62,11 @@ export const generateMakeover: JobHandler = async (
     languageModel.requestCompletion({
       schemaName: 'makeover_materials',
       schema: z.object({ materials: createModelMaterialsSchema(priceBook) }),
-      messages: createDataMessages(
-        buildShoppingListPrompt(priceBook),
-        { roomType, changes: plan.changes, budgetEur },
-        photo,
-      ),
+      messages: createDataMessages(buildShoppingListPrompt(priceBook), {
+        roomType,
+        changes: plan.changes,
+        budgetEur,
+      }),
       maxTokens: 3000,
       signal,
     }),

@@ -21,7 +21,7 @@ const imageSchema = z.object({ b64_json: z.string() });
 const editResponseSchema = z.object({ data: z.tuple([imageSchema], imageSchema) });
 
 // A response takes about 10 MB while it is decoded; the others wait in their sockets.
-const limitDecoding = pLimit(3);
+const limitDecoding = pLimit(2);
 
 async function decodeResponse(response: Response, width: number): Promise<EncodedImage> {
   const [image] = parseModelJson(await response.text(), editResponseSchema).data;

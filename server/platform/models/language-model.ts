@@ -28,7 +28,7 @@ const choiceSchema = z.object({
 const completionSchema = z.object({ choices: z.tuple([choiceSchema], choiceSchema) });
 
 /** User text travels as JSON values in the user message, never inside the system prompt. */
-export function createDataMessages(systemPrompt: string, data: object, jpeg: Buffer): ModelMessage[] {
+export function createDataMessages(systemPrompt: string, data: object, jpeg?: Buffer): ModelMessage[] {
   return [
     { role: 'system', text: systemPrompt },
     { role: 'user', text: JSON.stringify(data), jpeg },
