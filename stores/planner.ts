@@ -5,6 +5,7 @@ import { create } from 'zustand';
 import { sendRequest } from '@/services/http';
 import { INITIAL_PLANNER_STATE, SyncEngine, type PlannerState } from '@/services/planner/sync-engine';
 import { serverClock } from '@/services/server-clock';
+import { buildProjectUpdate } from '@/utils/planner/build-edits';
 import type { Edit } from '@/utils/planner/edits';
 import { registerResetHandler } from './local-data';
 import { useSessionStore } from './session';
@@ -43,8 +44,16 @@ export function dismissRejections(): void {
   engine.dismissRejections();
 }
 
-export function findProject(id: string): ProjectDetail | undefined {
+function findProject(id: string): ProjectDetail | undefined {
   return usePlannerStore.getState().projects.find((project) => project.id === id);
+}
+
+export function movePhase(projectId: string, phaseId: string, toIndex: number): void {
+  const currentOrder = findProject(projectId)?.phases.map((phase) => phase.id) ?? [];
+  if (!currentOrder.includes(phaseId) || currentOrder[toIndex] === phaseId) return;
+  const phaseOrder = currentOrder.filter((id) => id !== phaseId);
+  phaseOrder.splice(toIndex, 0, phaseId);
+  submitEdits(buildProjectUpdate(projectId, { phaseOrder }));
 }
 
 /**

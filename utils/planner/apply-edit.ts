@@ -1,5 +1,6 @@
 import { sortPhases, type Phase, type ProjectDetail, type ShoppingItem, type Task } from '@renolark/contract';
 import type { Edit, EditOf } from './edits';
+import { listTasks } from './tasks';
 
 function mergeById<Item extends { id: string }>(
   items: Item[],
@@ -104,7 +105,7 @@ export function findEditedRecord(
     case 'phase':
       return project?.phases.find(hasEditedId);
     case 'task':
-      return project?.phases.flatMap((phase) => phase.tasks).find(hasEditedId);
+      return project && listTasks(project).find(hasEditedId);
     case 'shoppingItem':
       return project?.shoppingItems.find(hasEditedId);
   }

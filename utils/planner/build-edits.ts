@@ -1,0 +1,106 @@
+import {
+  convertMaterialToItem,
+  type MaterialItem,
+  type ProjectDetail,
+  type ProjectFields,
+  type RoomType,
+  type SafetyWarning,
+  type ShoppingItemFields,
+  type Task,
+} from '@renolark/contract';
+import { randomUUID } from 'expo-crypto';
+import { i18n } from '@/i18n';
+import type { Edit } from './edits';
+import { listTasks } from './tasks';
+
+interface PhaseTemplate {
+  name: string;
+  tasks: { title: string; proRequired?: boolean }[];
+}
+
+/** The usual order of work for `roomType`. */
+export function getPhaseTemplates(roomType: RoomType): PhaseTemplate[] {
+  return i18n.t(`planner.templates.${roomType}`, { returnObjects: true });
+}
+
+export function buildPhaseCreation(projectId: string, name: string): Edit {
+  return { action: 'create', kind: 'phase', id: randomUUID(), projectId, fields: { name } };
+}
+
+export function buildTaskCreation(
+  projectId: string,
+  task: Pick<Task, 'phaseId' | 'title'> & Partial<Pick<Task, 'dueDate' | 'proRequired' | 'sourceKey'>>,
+): Edit {
+  const fields = { done: false, dueDate: null, proRequired: false, sourceKey: null, ...task };
+  return { action: 'create', kind: 'task', id: randomUUID(), projectId, fields };
+}
+
+export function buildItemCreation(
+  projectId: string,
+  item: Omit<ShoppingItemFields, 'bought'> & { sourceKey?: string },
+): Edit {
+  const fields = { bought: false, sourceKey: null, ...item };
+  return { action: 'create', kind: 'shoppingItem', id: randomUUID(), projectId, fields };
+}
+
+export function buildTemplateEdits(projectId: string, roomType: RoomType): Edit[] {
+  return getPhaseTemplates(roomType).flatMap(({ name, tasks }) => {
+    const phaseEdit = buildPhaseCreation(projectId, name);
+    return [
+      phaseEdit,
+      ...tasks.map((task) => buildTaskCreation(projectId, { ...task, phaseId: phaseEdit.id })),
+    ];
+  });
+}
+
+export function buildProjectEdits({
+  usesTemplate,
+  ...fields
+}: Omit<ProjectFields, 'phaseOrder'> & { usesTemplate: boolean }): { projectId: string; edits: Edit[] } {
+  const projectId = randomUUID();
+  const creation: Edit = {
+    action: 'create',
+    kind: 'project',
+    id: projectId,
+    projectId,
+    fields: { ...fields, phaseOrder: [] },
+  };
+  return {
+    projectId,
+    edits: [creation, ...(usesTemplate ? buildTemplateEdits(projectId, fields.roomType) : [])],
+  };
+}
+
+export function buildProjectUpdate(projectId: string, fields: Partial<ProjectFields>): Edit {
+  return { action: 'update', kind: 'project', id: projectId, projectId, fields };
+}
+
+/** Creates an item for each material that is not on the project's list yet. */
+export function buildMaterialEdits(project: ProjectDetail, materials: MaterialItem[]): Edit[] {
+  const existingKeys = new Set(project.shoppingItems.map((item) => item.sourceKey));
+  return materials
+    .filter((material) => material.quantity > 0)
+    .map(convertMaterialToItem)
+    .filter((item) => !existingKeys.has(item.sourceKey))
+    .map((item) => buildItemCreation(project.id, item));
+}
+
+/** Creates a task in the first phase for each safety topic that the project has no task for yet. */
+export function buildSafetyTaskEdits(project: ProjectDetail, warnings: SafetyWarning[]): Edit[] {
+  const existingKeys = new Set(listTasks(project).map((task) => task.sourceKey));
+  const newTasks = [...new Set(warnings.map((warning) => warning.topic))]
+    .map((topic) => ({
+      title: i18n.t(`planner.add.safetyTasks.${topic}`),
+      proRequired: true,
+      sourceKey: `safety:${topic}`,
+    }))
+    .filter((task) => !existingKeys.has(task.sourceKey));
+  if (newTasks.length === 0) return [];
+
+  const buildTaskEdits = (phaseId: string): Edit[] =>
+    newTasks.map((task) => buildTaskCreation(project.id, { ...task, phaseId }));
+  const [firstPhase] = project.phases;
+  if (firstPhase) return buildTaskEdits(firstPhase.id);
+  const phaseEdit = buildPhaseCreation(project.id, i18n.t('planner.add.safetyPhase'));
+  return [phaseEdit, ...buildTaskEdits(phaseEdit.id)];
+}
