@@ -24,6 +24,7 @@ export function ItemFields({ form, isNew, onSubmit }: ItemFieldsProps): ReactEle
   const [units] = useState(() => [...new Set([unit, ...COMMON_UNITS, ...SALES_UNITS])]);
 
   function getUnitName(id: string): string {
+    if (id === 'l') return t('planner.item.litre');
     const salesUnit = SALES_UNITS.find((candidate) => candidate === id);
     return salesUnit ? t(`materials.units.${salesUnit}`, { count: 1 }) : id;
   }
