@@ -33,6 +33,10 @@ function annotateTokens(tokens: Token[], trie: TrieNode): AnnotatedToken[] {
   });
 }
 
+function hasAnyPattern(alternatives: Set<WordPattern>, patterns: WordPattern[]): boolean {
+  return patterns.some((pattern) => alternatives.has(pattern));
+}
+
 /**
  * Returns the matched token indexes of each occurrence of `term` at `startIndex`, by end index.
  * It keeps one candidate for each end index and so never backtracks.
@@ -41,14 +45,13 @@ function matchTermAt(term: Term, tokens: AnnotatedToken[], startIndex: number): 
   const clauseIndex = tokens[startIndex]?.clauseIndex;
   let candidates = new Map<number, number[]>().set(startIndex, []);
   for (const { alternatives, maxGap } of term.parts) {
-    const isAlternative = (pattern: WordPattern): boolean => alternatives.has(pattern);
     const extended = new Map<number, number[]>();
     for (const [endIndex, indexes] of candidates) {
       for (let index = endIndex; index <= endIndex + maxGap; index += 1) {
         const token = tokens[index];
         if (!token || token.clauseIndex !== clauseIndex) break;
-        if (token.wordPatterns.some(isAlternative)) extended.set(index + 1, [...indexes, index]);
-        if (token.compoundPatterns.some(isAlternative))
+        if (hasAnyPattern(alternatives, token.wordPatterns)) extended.set(index + 1, [...indexes, index]);
+        if (hasAnyPattern(alternatives, token.compoundPatterns))
           extended.set(index + 2, [...indexes, index, index + 1]);
       }
     }
