@@ -57,9 +57,9 @@ export function TakeoffBreakdown({
     return share === 1 ? name : t('share', { surface: name, percent: Math.round(share * 100) });
   }
 
-  function formatFormula({ measure, consumption }: TakeoffLine): string {
+  function formatFormula({ measure, consumption }: TakeoffLine): string | undefined {
     const measureText = t(`measures.${method}`, { measure: formatNumber(measure, 2) });
-    if (consumption === 1) return measureText;
+    if (consumption === 1) return method === 'area' ? undefined : measureText;
     return `${measureText} × ${t(`rates.${method}`, { consumption: formatNumber(consumption), unit })}`;
   }
 

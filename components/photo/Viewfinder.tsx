@@ -46,6 +46,7 @@ export function Viewfinder({
           <CameraView
             ref={cameraRef}
             facing="back"
+            responsiveOrientationWhenOrientationLocked
             flash={isFlashOn ? 'on' : 'off'}
             onCameraReady={() => setIsCameraReady(true)}
             onMountError={onMountError}

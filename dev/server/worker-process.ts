@@ -21,7 +21,7 @@ export async function startWorkerProcess(
   function forkWorker(): ChildProcess {
     return fork(new URL('worker.ts', import.meta.url), {
       env: { ...process.env, ...environment },
-      execArgv: ['--import', 'tsx'],
+      execArgv: ['--import', 'tsx', '--max-old-space-size=256'],
       silent: isSilent,
     })
       .once('message', () => events.emit('ready'))

@@ -3,6 +3,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { createMakeover } from '@/services/makeovers';
 import { uploadImage } from '@/services/media';
+import { registerLocalCopy } from '@/services/media-urls';
 import {
   clearSubmittedDraft,
   getDraftIdempotencyKey,
@@ -27,6 +28,7 @@ export function useSubmitDraft(): DraftSubmission {
   async function uploadPhoto(photo: DraftPhoto): Promise<string> {
     setUploadedFraction(0);
     const { url } = await uploadImage(photo.uri, setUploadedFraction);
+    registerLocalCopy(url, photo.uri);
     useDraftStore.setState((draft) =>
       draft.photo?.uri === photo.uri ? { photo: { ...photo, uploadedUrl: url } } : {},
     );

@@ -29,9 +29,12 @@ function selectRoom(roomType: RoomType): void {
 
 export function MakeoverForm(): ReactElement {
   const { t } = useTranslation();
-  const { photo, roomType, wishText, roomSize, projectId } = useDraftStore();
+  const draft = useDraftStore();
   const { handleDenial } = useAiAccess('makeover');
   const { submission, uploadProgress } = useSubmitDraft();
+  // Success clears the draft, but the form is still visible during the transition to Result.
+  const { photo, roomType, wishText, roomSize, projectId } =
+    submission.isPending || submission.isSuccess ? submission.variables : draft;
   const warnings = useEarlyWarnings(wishText);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const [showsErrors, setShowsErrors] = useState(false);

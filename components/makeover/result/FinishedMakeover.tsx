@@ -1,5 +1,5 @@
 import { BASIC_QUOTA, getRemainingQuota, type Makeover } from '@renolark/contract';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MatchingGuides } from '@/components/catalogue/MatchingGuides';
@@ -37,6 +37,29 @@ function ResultFacts({ makeover }: { makeover: Makeover }): ReactElement {
   );
 }
 
+function ResultDetails({ makeover }: { makeover: Makeover }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <MaterialsSection makeover={makeover} />
+      <MatchingGuides makeover={makeover} />
+      <View className="gap-3">
+        <Text variant="fine" tone="ink-faint" className="mb-1">
+          {t('makeover.result.disclaimer')}
+        </Text>
+        <AiButton
+          feature="makeover"
+          variant="outlined"
+          icon="refresh-outline"
+          label={t('makeover.result.regenerate')}
+          onPress={() => openDraftFrom(makeover)}
+        />
+        <DeleteMakeoverButton makeoverId={makeover.id} />
+      </View>
+    </>
+  );
+}
+
 export function FinishedMakeover({
   makeover,
   resultImageUrl,
@@ -45,6 +68,8 @@ export function FinishedMakeover({
   resultImageUrl: string;
 }): ReactElement {
   const { t } = useTranslation();
+  // False in the first render, so that the picture does not wait for the long list below it.
+  const showsDetails = useDeferredValue(true, false);
   useAnnouncement(t('makeover.result.ready'));
   return (
     <Screen header={<ResultHeader makeover={makeover} />} dock={<AddToProjectButton makeover={makeover} />}>
@@ -59,21 +84,7 @@ export function FinishedMakeover({
           <ResultFacts makeover={makeover} />
           <WishCard wishText={makeover.wishText} />
         </View>
-        <MaterialsSection makeover={makeover} />
-        <MatchingGuides makeover={makeover} />
-        <View className="gap-3">
-          <Text variant="fine" tone="ink-faint" className="mb-1">
-            {t('makeover.result.disclaimer')}
-          </Text>
-          <AiButton
-            feature="makeover"
-            variant="outlined"
-            icon="refresh-outline"
-            label={t('makeover.result.regenerate')}
-            onPress={() => openDraftFrom(makeover)}
-          />
-          <DeleteMakeoverButton makeoverId={makeover.id} />
-        </View>
+        {showsDetails && <ResultDetails makeover={makeover} />}
       </View>
     </Screen>
   );

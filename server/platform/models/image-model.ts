@@ -24,7 +24,9 @@ const editResponseSchema = z.object({ data: z.tuple([imageSchema], imageSchema) 
 const limitDecoding = pLimit(2);
 
 async function decodeResponse(response: Response, width: number): Promise<EncodedImage> {
-  const [image] = parseModelJson(await response.text(), editResponseSchema).data;
+  // The body is ASCII. As latin1 it stays off the JavaScript heap, and is freed much sooner.
+  const body = Buffer.from(await response.arrayBuffer()).toString('latin1');
+  const [image] = parseModelJson(body, editResponseSchema).data;
   const size = { width, height: Math.round(width / PHOTO_ASPECT_RATIO) };
   try {
     return await encodeGeneratedImage(Buffer.from(image.b64_json, 'base64'), size);
