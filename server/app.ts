@@ -1,20 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
-import swagger from '@fastify/swagger';
 import { fastify, LogController, type FastifyBaseLogger } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-  type ZodTypeProvider,
-} from 'fastify-type-provider-zod';
+import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { features } from './features';
 import { requireAuthentication } from './features/auth';
 import { registerJobEvents } from './features/jobs';
 import type { ServerContext } from './platform/context';
 import { handleError } from './platform/error-handler';
 import type { Api } from './platform/feature';
+import { registerOpenApi } from './platform/openapi';
 
 export async function buildApi(context: ServerContext): Promise<Api> {
   const loggerInstance: FastifyBaseLogger = context.logger;
@@ -49,10 +44,7 @@ export async function buildApi(context: ServerContext): Promise<Api> {
     exposedHeaders: ['retry-after', 'server-time'],
     maxAge: 7200,
   });
-  await api.register(swagger, {
-    openapi: { info: { title: 'Renolark API', version: '1.0.0' } },
-    transform: jsonSchemaTransform,
-  });
+  await registerOpenApi(api);
 
   requireAuthentication(api, context);
   registerJobEvents(api, context);

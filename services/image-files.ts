@@ -38,6 +38,11 @@ export async function downloadImage(mediaUrl: string): Promise<string> {
   }
 }
 
+/** Stores the file that `mediaUrl` was uploaded from. If that fails, the image is downloaded when shown. */
+export async function cacheUploadedImage(mediaUrl: string, localUri: string): Promise<void> {
+  await Image.writeToCacheAsync(localUri, mediaUrl).catch(() => undefined);
+}
+
 export async function shareImage(mediaUrl: string): Promise<void> {
   await shareAsync(await downloadImage(mediaUrl), { mimeType: 'image/jpeg', UTI: 'public.jpeg' });
 }

@@ -19,10 +19,14 @@ async function fetchObjectUrl(url: string): Promise<string> {
 export async function downloadImage(mediaUrl: string): Promise<string> {
   const url = resolvePrivateImageUrl(mediaUrl);
   if (!url) throw new AppError('invalid_image_url', `${mediaUrl} is not a media URL`);
-  const objectUrl = objectUrlsByMediaUrl.get(url) ?? fetchObjectUrl(url);
-  objectUrlsByMediaUrl.set(url, objectUrl);
-  objectUrl.catch(() => objectUrlsByMediaUrl.delete(url));
+  const objectUrl = objectUrlsByMediaUrl.get(mediaUrl) ?? fetchObjectUrl(url);
+  objectUrlsByMediaUrl.set(mediaUrl, objectUrl);
+  objectUrl.catch(() => objectUrlsByMediaUrl.delete(mediaUrl));
   return objectUrl;
+}
+
+export async function cacheUploadedImage(mediaUrl: string, localUri: string): Promise<void> {
+  objectUrlsByMediaUrl.set(mediaUrl, Promise.resolve(localUri));
 }
 
 export async function shareImage(mediaUrl: string): Promise<void> {

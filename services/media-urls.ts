@@ -8,14 +8,3 @@ export function resolvePrivateImageUrl(url: string): string | null {
   const mediaPath = /^https?:.*(\/media\/[0-9a-f-]{36}(?:\?size=\w+)?)$/.exec(url)?.[1];
   return mediaPath ? API_URL + mediaPath : null;
 }
-
-const localUrisByMediaUrl = new Map<string, string>();
-
-/** Records the file that `mediaUrl` was uploaded from, so that showing it needs no download. */
-export function registerLocalCopy(mediaUrl: string, localUri: string): void {
-  localUrisByMediaUrl.set(mediaUrl, localUri);
-}
-
-export function findLocalCopy(mediaUrl: string): string | undefined {
-  return localUrisByMediaUrl.get(mediaUrl);
-}

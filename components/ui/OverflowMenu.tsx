@@ -21,25 +21,29 @@ interface OverflowMenuProps {
 }
 
 export function OverflowMenu({ label, items, surface }: OverflowMenuProps): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
+  // In a browser, Paper's Menu focuses its anchor whenever it hides, which includes mounting hidden.
+  // That is right only after a dismissal: otherwise it scrolls the page, or takes the focus from a sheet.
+  const [menuState, setMenuState] = useState<'unmounted' | 'open' | 'dismissed'>('unmounted');
   function selectItem(item: MenuItem): void {
-    setIsOpen(false);
+    setMenuState('unmounted');
     item.onPress();
   }
+  const anchor = (
+    <IconButton
+      icon="ellipsis-horizontal"
+      label={label}
+      surface={surface}
+      onPress={() => setMenuState('open')}
+    />
+  );
+  if (menuState === 'unmounted') return anchor;
   return (
     <Menu
-      visible={isOpen}
-      onDismiss={() => setIsOpen(false)}
+      visible={menuState === 'open'}
+      onDismiss={() => setMenuState('dismissed')}
       anchorPosition="bottom"
       contentStyle={styles.menu}
-      anchor={
-        <IconButton
-          icon="ellipsis-horizontal"
-          label={label}
-          surface={surface}
-          onPress={() => setIsOpen(true)}
-        />
-      }
+      anchor={anchor}
     >
       <View role="menu" aria-label={label}>
         {items.map((item) => (

@@ -1,9 +1,9 @@
 import type { CreatedMakeover, CreateMakeoverRequest } from '@renolark/contract';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
+import { cacheUploadedImage } from '@/services/image-files';
 import { createMakeover } from '@/services/makeovers';
 import { uploadImage } from '@/services/media';
-import { registerLocalCopy } from '@/services/media-urls';
 import {
   clearSubmittedDraft,
   getDraftIdempotencyKey,
@@ -28,7 +28,7 @@ export function useSubmitDraft(): DraftSubmission {
   async function uploadPhoto(photo: DraftPhoto): Promise<string> {
     setUploadedFraction(0);
     const { url } = await uploadImage(photo.uri, setUploadedFraction);
-    registerLocalCopy(url, photo.uri);
+    await cacheUploadedImage(url, photo.uri);
     useDraftStore.setState((draft) =>
       draft.photo?.uri === photo.uri ? { photo: { ...photo, uploadedUrl: url } } : {},
     );

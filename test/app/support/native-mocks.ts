@@ -37,6 +37,7 @@ jest.mock('expo-image', () => {
       clearMemoryCache: jest.fn(),
       clearDiskCache: jest.fn(),
       prefetch: jest.fn(),
+      writeToCacheAsync: jest.fn(async () => undefined),
     }),
   };
 });
