@@ -161,6 +161,7 @@ export const ideas = pgTable(
     costNote: text().notNull(),
     wishText: text().notNull(),
     safetyTopics: createSafetyTopicsColumn(),
+    specialistNote: text(),
   },
   () => [
     check(
@@ -168,6 +169,7 @@ export const ideas = pgTable(
       requireText('ARRAY[key, title, body, benefits, caveats, labour_note, cost_note]'),
     ),
     check('ideas_cost_range', sql`cost_min_eur BETWEEN 0 AND cost_max_eur AND cost_max_eur <> 'NaN'`),
+    check('ideas_specialist_note_not_blank', sql`btrim(specialist_note) <> ''`),
     check('ideas_year_range', sql`year BETWEEN 2000 AND 2100`),
     check(
       'ideas_wish_length',
