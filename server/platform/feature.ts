@@ -19,6 +19,8 @@ declare module 'fastify' {
     isHiddenWithoutToken?: boolean;
     /** The handler checks the token in its own query, which saves a database round trip. */
     isAuthenticatedByHandler?: boolean;
+    /** Added to the route's OpenAPI description, and not validated. */
+    documentedSchema?: FastifySchema;
   }
   interface FastifyRequest {
     /** The authenticated user; empty on a public route. */

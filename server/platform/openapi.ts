@@ -1,6 +1,7 @@
 import swagger from '@fastify/swagger';
 import { errorSchema } from '@renolark/contract';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import serverPackage from '../package.json' with { type: 'json' };
 import type { Api } from './feature';
 
@@ -14,12 +15,10 @@ export async function registerOpenApi(api: Api): Promise<void> {
     },
     transform(document) {
       const security = document.route.config?.isPublic ? [] : [{ bearer: [] }];
-      const response = {
-        ...(document.schema?.response as object | undefined),
-        '4xx': errorSchema,
-        '5xx': errorSchema,
-      };
-      return jsonSchemaTransform({ ...document, schema: { ...document.schema, security, response } });
+      const schema = { ...document.schema, ...document.route.config?.documentedSchema };
+      const successResponse = schema.response ?? { 200: z.unknown() };
+      const response = { ...successResponse, '4xx': errorSchema, '5xx': errorSchema };
+      return jsonSchemaTransform({ ...document, schema: { ...schema, security, response } });
     },
   });
   api.get('/openapi.json', { config: { isPublic: true } }, () => api.swagger());

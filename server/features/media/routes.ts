@@ -1,6 +1,7 @@
 import multipart from '@fastify/multipart';
 import { idParamsSchema, MAX_UPLOAD_BYTES, mediaQuerySchema, uploadedImageSchema } from '@renolark/contract';
 import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
 import { ApiError, createNotFoundError } from '../../platform/api-error';
 import type { ServerContext } from '../../platform/context';
 import type { Api } from '../../platform/feature';
@@ -37,13 +38,18 @@ export function registerMediaRoutes(api: Api, context: ServerContext): void {
   // throwFileSizeLimit misses a file whose last chunk ends at the limit; `truncated` is reliable.
   api.register(multipart, { throwFileSizeLimit: false, limits: { fileSize: MAX_UPLOAD_BYTES, parts: 10 } });
 
-  api.post('/media', { schema: { response: { 201: uploadedImageSchema } } }, async (request, reply) => {
-    await context.rateLimiter.consume(UPLOADS_PER_USER, request.userId);
-    const image = await normalizeUpload(await readUpload(request));
-    const mediaId = await storeImage(context, request.userId, image);
-    reply.status(201);
-    return { url: buildMediaUrl(context.settings, mediaId), width: image.width, height: image.height };
-  });
+  const documentedSchema = { consumes: ['multipart/form-data'], body: z.object({ file: z.file() }) };
+  api.post(
+    '/media',
+    { config: { documentedSchema }, schema: { response: { 201: uploadedImageSchema } } },
+    async (request, reply) => {
+      await context.rateLimiter.consume(UPLOADS_PER_USER, request.userId);
+      const image = await normalizeUpload(await readUpload(request));
+      const mediaId = await storeImage(context, request.userId, image);
+      reply.status(201);
+      return { url: buildMediaUrl(context.settings, mediaId), width: image.width, height: image.height };
+    },
+  );
 
   api.get(
     '/media/:id',
