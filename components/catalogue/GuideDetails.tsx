@@ -9,6 +9,7 @@ import { IconLine } from '@/components/ui/IconLine';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { formatMeasures } from './format';
 import { GuideFacts } from './GuideFacts';
 import { GuideSteps } from './GuideSteps';
 
@@ -21,7 +22,7 @@ function SupplySection({ title, items }: { title: string; items: string[] }): Re
             <Text aria-hidden tone="brass">
               •
             </Text>
-            <Text className="flex-1">{item}</Text>
+            <Text className="flex-1">{formatMeasures(item)}</Text>
           </View>
         ))}
       </Card>
@@ -34,9 +35,9 @@ export function GuideDetails({ guide }: { guide: Guide }): ReactElement {
   return (
     <View className="gap-8">
       <View className="gap-4">
-        <GuideFacts guide={guide} />
         <SafetyBanner warnings={guide.safetyWarnings} />
-        <Text>{guide.introduction}</Text>
+        <GuideFacts guide={guide} />
+        <Text>{formatMeasures(guide.introduction)}</Text>
       </View>
       <SupplySection title={t('catalogue.guide.tools')} items={guide.tools} />
       <SupplySection title={t('catalogue.guide.materials')} items={guide.materials} />
@@ -46,7 +47,7 @@ export function GuideDetails({ guide }: { guide: Guide }): ReactElement {
       <Section title={t('catalogue.guide.tips')}>
         <Card isFeatured className="gap-4">
           {guide.tips.map((tip, index) => (
-            <IconLine key={index} icon="bulb-outline" text={tip} />
+            <IconLine key={index} icon="bulb-outline" text={formatMeasures(tip)} />
           ))}
         </Card>
       </Section>

@@ -6,11 +6,11 @@ import { ListCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { DifficultyMeter } from './DifficultyMeter';
-import { formatDuration } from './format';
+import { formatDuration, formatMeasures } from './format';
 
 function Fact({ icon, label, value }: { icon: ReactElement; label: string; value: string }): ReactElement {
   return (
-    <View accessible className="grow items-center">
+    <View accessible className="min-w-[28%] grow items-center">
       <View className="mb-1 h-5 justify-center">{icon}</View>
       <Text variant="item">{value}</Text>
       <Text variant="fine" tone="ink-faint">
@@ -46,7 +46,7 @@ export function GuideFacts({ guide }: { guide: Guide }): ReactElement {
           <Icon name="hourglass-outline" size={16} tone="brass" />
         </View>
         <Text variant="detail" tone="ink-soft" className="flex-1">
-          {guide.durationNote}
+          {formatMeasures(guide.durationNote)}
         </Text>
       </View>
     </ListCard>

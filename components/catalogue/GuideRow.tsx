@@ -22,16 +22,24 @@ export const GuideRow = memo(function GuideRow({ guide }: { guide: GuideSummary 
       <Photo url={getThumbnailUrl(guide.imageUrl)} alt="" className="aspect-[4/3] w-1/3 rounded-thumbnail" />
       <View className="flex-1 gap-1">
         <Text variant="item">{guide.title}</Text>
-        <View className="flex-row items-center gap-1.5">
-          <DifficultyMeter difficulty={guide.difficulty} />
-          <Text variant="detail" tone="ink-soft" className="shrink">
-            {t(`catalogue.difficulties.${guide.difficulty}`)} · {formatDuration(guide.durationHours)}
-          </Text>
+        <View className="flex-row flex-wrap gap-x-3">
+          <View className="flex-row items-center gap-1.5">
+            <DifficultyMeter difficulty={guide.difficulty} />
+            <Text variant="detail" tone="ink-soft">
+              {t(`catalogue.difficulties.${guide.difficulty}`)}
+            </Text>
+          </View>
+          <View className="flex-row items-center gap-1.5">
+            <Icon name="time-outline" size={16} tone="brass" />
+            <Text variant="detail" tone="ink-soft">
+              {formatDuration(guide.durationHours)}
+            </Text>
+          </View>
         </View>
         {guide.proRequired && <ProfessionalTag />}
       </View>
-      <View className="-ml-2">
-        <Icon name="chevron-forward" tone="ink-faint" />
+      <View className="-ml-3">
+        <Icon name="chevron-forward" size={16} tone="ink-faint" />
       </View>
     </Touchable>
   );

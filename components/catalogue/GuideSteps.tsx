@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Photo } from '@/components/ui/Photo';
 import { Text } from '@/components/ui/Text';
+import { formatMeasures } from './format';
 
 export function GuideSteps({ label, steps }: { label: string; steps: GuideStep[] }): ReactElement {
   return (
@@ -19,7 +20,7 @@ export function GuideSteps({ label, steps }: { label: string; steps: GuideStep[]
             <Text role="heading" aria-level={3} variant="item">
               {title}
             </Text>
-            <Text tone="ink-soft">{text}</Text>
+            <Text tone="ink-soft">{formatMeasures(text)}</Text>
             {imageUrl && (
               <Photo url={imageUrl} alt={title} className="mt-2 aspect-[4/3] w-full rounded-card" />
             )}

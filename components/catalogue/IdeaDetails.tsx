@@ -3,11 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SafetyBanner } from '@/components/safety/SafetyBanner';
+import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Tag } from '@/components/ui/Tag';
 import { Text } from '@/components/ui/Text';
-import { formatCostRange } from './format';
+import { formatCostRange, formatMeasures } from './format';
 import { GuideSection } from './GuideSection';
 
 const ADVICE_FIELDS = [
@@ -29,10 +30,18 @@ export function IdeaDetails({ idea }: { idea: Idea }): ReactElement {
             {formatCostRange(idea)}
           </Text>
           <Text variant="detail" tone="ink-soft">
-            {idea.costNote}
+            {formatMeasures(idea.costNote)}
           </Text>
         </Card>
         <SafetyBanner warnings={idea.safetyWarnings} />
+        {idea.specialistNote !== null && (
+          <Banner
+            tone="caution"
+            icon="warning-outline"
+            title={t('catalogue.idea.specialist')}
+            message={formatMeasures(idea.specialistNote)}
+          />
+        )}
       </View>
       <View className="gap-6">
         {ADVICE_FIELDS.map(({ field, icon }) => (
@@ -43,7 +52,7 @@ export function IdeaDetails({ idea }: { idea: Idea }): ReactElement {
                 {t(`catalogue.idea.${field}`)}
               </Text>
             </View>
-            <Text tone="ink-soft">{idea[field]}</Text>
+            <Text tone="ink-soft">{formatMeasures(idea[field])}</Text>
           </View>
         ))}
         <View className="flex-row flex-wrap gap-2">

@@ -6,7 +6,7 @@ interface OptionFilterProps<Value> {
   label: string;
   options: { value: Value; label: string }[];
   selectedValue: Value | undefined;
-  onSelect(value: Value | undefined): void;
+  onSelect(value: NoInfer<Value> | undefined): void;
 }
 
 /** A row of chips with at most one selected. Pressing the selected chip clears the filter. */

@@ -74,6 +74,8 @@ export const ideaSchema = ideaSummarySchema.extend({
   /** Prefills the makeover form. */
   wishText: z.string(),
   safetyWarnings: z.array(safetyWarningSchema),
+  /** Names a required trade that no safety topic covers, such as a stove fitter. */
+  specialistNote: z.string().nullable(),
   relatedGuides: z.array(guideSummarySchema),
 });
 export type Idea = z.infer<typeof ideaSchema>;

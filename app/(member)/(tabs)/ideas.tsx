@@ -57,7 +57,8 @@ export default function IdeasScreen(): ReactElement {
           onPress={() => router.push('/inspiration')}
         />
       </TabHeader>
-      <View className="px-5 pb-2">
+      {/* The minimum height reserves the tag row, which is empty until the ideas load. */}
+      <View className="mb-2 min-h-24 px-5">
         <RoomFilter
           roomTypes={ROOM_TYPES.filter((room) => room !== 'other' || hasOtherRoom)}
           selectedRoom={roomType}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CoverScreen } from '@/components/catalogue/CoverScreen';
 import { DetailFallback, DetailNotFound, DetailSkeleton } from '@/components/catalogue/DetailFallback';
+import { formatMeasures } from '@/components/catalogue/format';
 import { IdeaDetails } from '@/components/catalogue/IdeaDetails';
 import { TryIdeaButton } from '@/components/catalogue/TryIdeaButton';
 import { QueryState } from '@/components/ui/QueryState';
@@ -35,7 +36,7 @@ export default function IdeaScreen(): ReactElement {
       fallbackHref="/ideas"
       dock={query.data && <TryIdeaButton idea={query.data} />}
     >
-      <Text>{summary.body}</Text>
+      <Text>{formatMeasures(summary.body)}</Text>
       <QueryState query={query} skeleton={<Skeleton className="h-32" />}>
         {(idea) => <IdeaDetails idea={idea} />}
       </QueryState>

@@ -31,7 +31,7 @@ function selectSteps(
       order: sql<number>`row_number() OVER (PARTITION BY ${guideSteps.guideKey} ORDER BY ${guideSteps.position})::integer`,
       title: guideSteps.title,
       text: guideSteps.text,
-      imageUrl: selectPictureUrl<string | null>(settings),
+      imageUrl: sql<string | null>`${selectPictureUrl(settings)}`,
     })
     .from(guideSteps)
     .leftJoin(pictures, eq(pictures.key, guideSteps.pictureKey))

@@ -20,7 +20,7 @@ function selectIdeas({ db, settings }: ServerContext) {
       ...getTableColumns(ideas),
       imageUrl: selectPictureUrl(settings),
       tags: sql<string[]>`ARRAY${tagNames}`,
-      proRequired: sql<boolean>`cardinality(${ideas.safetyTopics}) > 0`,
+      proRequired: sql<boolean>`cardinality(${ideas.safetyTopics}) > 0 OR ${ideas.specialistNote} IS NOT NULL`,
     })
     .from(ideas)
     .innerJoin(pictures, eq(pictures.key, ideas.pictureKey));

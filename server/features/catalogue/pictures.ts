@@ -11,9 +11,9 @@ const RENDITION_FORMATS: Record<MediaSize, { width: number; quality: number }> =
   thumbnail: { width: 480, quality: 75 },
 };
 
-/** The public URL of the joined `pictures` row. It is null when a left join finds no row. */
-export function selectPictureUrl<Url extends string | null = string>(settings: Settings): SQL<Url> {
-  return sql<Url>`${settings.PUBLIC_URL}::text || '/pictures/' || ${pictures.contentHash}`;
+/** The public URL of the joined `pictures` row. */
+export function selectPictureUrl(settings: Settings): SQL<string> {
+  return sql<string>`${settings.PUBLIC_URL}::text || '/pictures/' || ${pictures.contentHash}`;
 }
 
 function encodeRendition(source: Buffer, size: MediaSize): Promise<Buffer> {

@@ -14,7 +14,7 @@ import {
 import { priceBook } from '../../db/schema/materials';
 import type { Transaction } from '../../platform/database';
 import { resolveServerPath } from '../../platform/paths';
-import { seedCollection } from '../../platform/starting-content';
+import { readCollection, seedCollection, seedRows } from '../../platform/starting-content';
 
 interface GuideSeed extends Omit<typeof guides.$inferInsert, 'pictureKey'> {
   steps: { title: string; text: string }[];
@@ -80,21 +80,25 @@ async function insertIdeas(tx: Transaction, seeds: IdeaSeed[]): Promise<void> {
   }
 }
 
-/** Seeds each JSON file in `db/content/<directory>` as one collection. */
+/** Seeds the JSON files in `db/content/<directory>` as one collection, so an entry can move between them. */
 async function seedDirectory<Seed extends { key: string }>(
   tx: Transaction,
   directory: string,
   insertSeeds: (tx: Transaction, seeds: Seed[]) => Promise<void>,
 ): Promise<void> {
   const fileNames = await readdir(resolveServerPath(`db/content/${directory}`));
-  for (const fileName of fileNames.filter((name) => name.endsWith('.json'))) {
-    await seedCollection<Seed>(
-      tx,
-      `${directory}/${basename(fileName, '.json')}`,
-      (seed) => seed.key,
-      (seeds) => insertSeeds(tx, seeds),
-    );
-  }
+  const seedsByFile = await Promise.all(
+    fileNames
+      .filter((fileName) => fileName.endsWith('.json'))
+      .map((fileName) => readCollection<Seed>(`${directory}/${basename(fileName, '.json')}`)),
+  );
+  await seedRows(
+    tx,
+    directory,
+    seedsByFile.flat(),
+    (seed) => seed.key,
+    (seeds) => insertSeeds(tx, seeds),
+  );
 }
 
 export async function seedCatalogue(tx: Transaction): Promise<void> {

@@ -21,6 +21,7 @@ export function createIdea(fields = {}) {
     labourNote: 'A careful beginner can do it.',
     wishText: 'Tile the shower in glossy green squares.',
     safetyWarnings: [],
+    specialistNote: null,
     relatedGuides: [],
     ...fields,
   };
