@@ -1,7 +1,7 @@
 import { describe, expect, test } from '@jest/globals';
 import { onlineManager } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { act, cleanup, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { queryClient } from '@/services/query-client';
 import { editDraft, useDraftStore } from '@/stores/makeover-draft';
 import { createGuide, createIdea } from './api/routes/catalogue';
@@ -141,7 +141,7 @@ describe('guides', () => {
     await renderApp('/guides');
     await screen.findByText('1 guide');
     await flushUpdates();
-    cleanup();
+    screen.unmount();
     queryClient.clear();
     api.records.guides = [];
     onlineManager.setOnline(false);

@@ -79,16 +79,18 @@ test('the filter and scroll position survive a visit to an idea', async ({ page,
 });
 
 test('a trend on Home leads to a prefilled makeover form', async ({ page, signIn }) => {
-  await signIn();
+  const user = await signIn();
+  const [{ id }] = (await user.get('/ideas/trending')).body.items;
+  const { body: idea } = await user.get(`/ideas/${id}`);
   await page.goto('/');
-  await getLink(page, /Arched shower alcove/).click();
+  await getLink(page, idea.title).click();
   await expect(page.getByText('Typical cost')).toBeVisible();
   await auditScreen(page, 'idea');
 
   await pressButton(page, 'Try this in my room');
 
   await expect(page.getByRole('radio', { name: 'Bathroom' })).toBeChecked();
-  await expect(getWishField(page)).toHaveValue(/^Turn the shower into an arched alcove/);
+  await expect(getWishField(page)).toHaveValue(idea.wishText);
 });
 
 test('a result with wall tiles links to "Tile a wall"', async ({ page, signIn }) => {
