@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { convertMaterialToItem, type Makeover } from '@renolark/contract';
 import { addDays } from 'date-fns/addDays';
-import plannerStrings from '../../../i18n/en/planner.json';
-import { formatCalendarDate } from '../../../utils/calendar-date';
+import { lightFormat } from 'date-fns/lightFormat';
+import plannerStrings from '../../../i18n/en/planner.json' with { type: 'json' };
 import type { SampleClient } from './client';
 
 const DONE_TASK_COUNT = 4;
@@ -36,7 +36,8 @@ export async function createSampleProject(
     const phaseId = await createRecord('/phases', { projectId, name });
     for (const task of tasks) {
       const dayOffset = DUE_DAY_OFFSETS[taskIndex - DONE_TASK_COUNT];
-      const dueDate = dayOffset === undefined ? null : formatCalendarDate(addDays(new Date(), dayOffset));
+      const dueDate =
+        dayOffset === undefined ? null : lightFormat(addDays(new Date(), dayOffset), 'yyyy-MM-dd');
       await createRecord('/tasks', { ...task, phaseId, dueDate, done: taskIndex < DONE_TASK_COUNT });
       taskIndex += 1;
     }
