@@ -3,8 +3,10 @@ import { expect, jest, test } from '@jest/globals';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { printAsync } from 'expo-print';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { resolveSyncedProjectId, usePlannerStore } from '@/stores/planner';
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
+import { resolveSyncedProjectId, submitEdits, usePlannerStore } from '@/stores/planner';
 import { startSession } from '@/stores/session';
+import { buildProjectEdits } from '@/utils/planner/build-edits';
 import { TEST_SESSION } from './api/routes/auth';
 import { createMakeover } from './api/routes/makeovers';
 import { createProject } from './api/routes/planner';
@@ -13,6 +15,8 @@ import { flushUpdates, pressControl, renderApp, setOnline, typeText } from './su
 
 jest.mock('expo-print', () => ({ printAsync: jest.fn() }));
 jest.mock('@react-native-community/datetimepicker', () => () => null);
+// Jest renders no native scroll view, which Reanimated reports as an uninitialised ref.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 async function openProject(tab = 'phases', fields = {}) {
   const project = createProject({
@@ -169,6 +173,16 @@ test('adding a makeover to a project twice duplicates nothing', async () => {
     1,
   );
   expect(getSavedProject().shoppingItems).toMatchObject([{ quantity: 5, unit: 'box', packSize: '1.44 m²' }]);
+});
+
+test('a makeover waits until its queued project is on the server', async () => {
+  await renderApp('/projects');
+  const { projectId, edits } = buildProjectEdits({ name: 'Deck', roomType: 'terrace', budgetEur: 900 });
+  await act(async () => {
+    submitEdits(...edits);
+    expect(await resolveSyncedProjectId(projectId)).toBe(projectId);
+    expect(api.records.projects).toMatchObject([{ id: projectId, budgetEur: 900 }]);
+  });
 });
 
 test('a makeover for a deleted project is sent without a project', async () => {

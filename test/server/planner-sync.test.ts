@@ -1,5 +1,6 @@
 import { describe, expect, test, vi } from 'vitest';
 import { AppError } from '@/utils/errors';
+import storageV1 from '../fixtures/planner-storage-v1.json';
 import { fetchProject, seedProject } from '../support/planner-records';
 import { createDevice, createEditBuilder } from './support/planner-device';
 import { startTestStack } from './support/test-stack';
@@ -198,6 +199,21 @@ describe('storage', () => {
     const key = [...device.valuesByKey.keys()].find((candidate) => candidate.includes(keyPart));
     device.valuesByKey.set(key, Buffer.from('{"broken'));
   }
+
+  test('every kind of value in the v1 format loads', async () => {
+    const device = await createDevice(await stack.createUser());
+    device.valuesByKey.clear();
+    await device.store.multiSet(
+      Object.entries(storageV1).map(([key, value]) => [key, JSON.stringify(value)]),
+    );
+    await device.restart();
+    expect(device.state).toMatchObject({
+      isComplete: true,
+      projects: [{ name: 'Deck' }, { name: 'Bathroom', budgetEur: 900 }],
+      queue: Object.values(storageV1).filter((value) => value.edit),
+      rejections: [{ recordName: 'Mirror' }],
+    });
+  });
 
   test('a broken cache entry costs no queued edit', async () => {
     const { device, buildTaskUpdate } = await createSyncedDevice();

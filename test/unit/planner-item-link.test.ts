@@ -10,6 +10,14 @@ test("an item without a URL links to its retailer's search for the encoded name"
   expect(link).toEqual({ name: 'Hornbach', url: 'https://www.hornbach.de/s/M%C3%B6rtel%20%26%20Kelle' });
 });
 
+test('an item without a retailer links to the first one that sells building supplies', () => {
+  const retailers = [
+    { ...OBI, categories: ['furniture'] },
+    { ...HORNBACH, categories: ['building_supplies'] },
+  ];
+  expect(getItemLink({ name: 'Grout', url: null, retailerId: null }, retailers).name).toBe('Hornbach');
+});
+
 test.each([
   ['https://hornbach.de/p/1', 'Hornbach'],
   ['https://obi.de.example.com/p/1', 'Link'],

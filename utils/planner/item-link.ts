@@ -5,9 +5,12 @@ function getHostname(url: string): string | undefined {
   return /^https?:\/\/(?:www\.)?([^/?#]+)/i.exec(url)?.[1]?.toLowerCase();
 }
 
-/** An item without a retailer is searched for at the first one. */
+/** An item without a retailer is searched for at the first DIY store. */
 export function findItemRetailer(retailerId: string | null, retailers: Retailer[]): Retailer | undefined {
-  return retailers.find(({ id }) => id === retailerId) ?? retailers[0];
+  return (
+    retailers.find(({ id }) => id === retailerId) ??
+    retailers.find(({ categories }) => categories.includes('building_supplies'))
+  );
 }
 
 export function getItemLink(

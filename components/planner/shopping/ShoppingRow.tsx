@@ -1,7 +1,7 @@
 import { calculateLineTotal, type Retailer, type ShoppingItem } from '@renolark/contract';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { RetailerLinkButton } from '@/components/materials/RetailerLinkButton';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { Text } from '@/components/ui/Text';
@@ -28,9 +28,10 @@ export const ShoppingRow = memo(function ShoppingRow({
   const link = getItemLink(item, retailers);
   const quantity = formatQuantity(item);
   const mainTone = bought ? 'ink-faint' : 'ink';
+  const openForm = (): void => onOpenDialog({ type: 'itemForm', item });
   return (
-    <View className="flex-row items-center pl-1.5 pr-3">
-      <View className="self-start pt-px">
+    <View className="flex-row items-start pl-1.5 pr-3">
+      <View className="pt-px">
         <Checkbox
           label={name}
           isChecked={bought}
@@ -46,23 +47,40 @@ export const ShoppingRow = memo(function ShoppingRow({
         />
         <SyncBadge recordId={id} />
       </View>
-      <Touchable
-        onPress={() => onOpenDialog({ type: 'itemForm', item })}
-        className="flex-1 gap-0.5 rounded-field py-3 pl-1 pr-2"
-      >
-        <Text variant="item" tone={mainTone} className={bought ? 'line-through' : 'no-underline'}>
-          {name}
-        </Text>
-        <Text variant="detail" tone={bought ? 'ink-faint' : 'ink-soft'}>
-          {priceEur === null ? quantity : t('planner.item.line', { quantity, price: formatEuro(priceEur) })}
-        </Text>
-        <Text variant="label" tone={priceEur === null ? 'caution' : mainTone} isTabular>
-          {priceEur === null
-            ? t('materials.priceUnknown')
-            : formatEuro(calculateLineTotal(item.quantity, priceEur))}
-        </Text>
-      </Touchable>
-      {link && <RetailerLinkButton link={link} itemName={name} />}
+      <View className="flex-1 pb-1 pl-1">
+        <Touchable
+          onPress={openForm}
+          className="min-h-11 flex-row flex-wrap items-baseline justify-between gap-x-3 rounded-field pb-2 pr-1 pt-3"
+        >
+          <Text
+            variant="item"
+            tone={mainTone}
+            className={`shrink grow basis-32 ${bought ? 'line-through' : 'no-underline'}`}
+          >
+            {name}
+          </Text>
+          <Text variant="label" tone={priceEur === null ? 'caution' : mainTone} isTabular>
+            {priceEur === null
+              ? t('materials.priceUnknown')
+              : formatEuro(calculateLineTotal(item.quantity, priceEur))}
+          </Text>
+        </Touchable>
+        <View className="-mt-1.5 flex-row items-center gap-2">
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={openForm}
+            className="min-h-11 flex-1 justify-center py-1"
+          >
+            <Text variant="detail" tone={bought ? 'ink-faint' : 'ink-soft'}>
+              {priceEur === null
+                ? quantity
+                : t('planner.item.line', { quantity, price: formatEuro(priceEur) })}
+            </Text>
+          </Pressable>
+          {link && <RetailerLinkButton link={link} itemName={name} />}
+        </View>
+      </View>
     </View>
   );
 });

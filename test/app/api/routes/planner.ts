@@ -40,12 +40,17 @@ export function registerRoutes(api) {
   const { records } = api;
   records.projects = [];
   records.retailers = [
-    { id: randomUUID(), name: 'OBI', searchUrlTemplate: 'https://www.obi.de/search/{q}/', categories: [] },
+    {
+      id: randomUUID(),
+      name: 'OBI',
+      searchUrlTemplate: 'https://www.obi.de/search/{q}/',
+      categories: ['building_supplies'],
+    },
     {
       id: randomUUID(),
       name: 'Hornbach',
       searchUrlTemplate: 'https://www.hornbach.de/s/{q}',
-      categories: [],
+      categories: ['building_supplies'],
     },
   ];
 
