@@ -117,9 +117,11 @@ test('a new project starts with the usual order of work and takes German numbers
   await pressButton(page, 'Create project');
   await expect(getCheckbox(page, 'Measure the room')).toBeVisible();
   await auditScreen(page, 'project-phases');
+  await expect(getCheckbox(page, 'Measure the room')).toBeInViewport();
 
   await selectTab(page, 'Shopping');
   await pressButton(page, 'Add item');
+  await expect(page.getByRole('textbox', { name: 'Item name' })).toBeFocused();
   await fillField(page, 'Item name', 'Primer');
   await fillField(page, 'Quantity', '2,5');
   await fillField(page, 'Price each', '12,90');

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Field } from '@/components/ui/Field';
+import { useInitialFocus } from '@/hooks/planner/useInitialFocus';
 import type { RecordForm } from '@/hooks/planner/useRecordForm';
 import { useRetailers } from '@/hooks/planner/useRetailers';
 import type { itemFormSchema } from '@/utils/planner/form-schemas';
@@ -20,6 +21,7 @@ interface ItemFieldsProps {
 export function ItemFields({ form, isNew, onSubmit }: ItemFieldsProps): ReactElement {
   const { t } = useTranslation();
   const retailers = useRetailers();
+  const nameInputRef = useInitialFocus(isNew && !form.isDirty);
   const { unit, retailerId, url } = form.values;
   const [units] = useState(() => [...new Set([unit, ...COMMON_UNITS, ...SALES_UNITS])]);
 
@@ -36,7 +38,7 @@ export function ItemFields({ form, isNew, onSubmit }: ItemFieldsProps): ReactEle
   return (
     <>
       <Field
-        autoFocus={isNew}
+        ref={nameInputRef}
         label={t('planner.item.name')}
         placeholder={t('planner.item.namePlaceholder')}
         returnKeyType="done"

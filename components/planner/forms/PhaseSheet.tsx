@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Field } from '@/components/ui/Field';
 import { useEditSubmission } from '@/hooks/planner/useEditSubmission';
+import { useInitialFocus } from '@/hooks/planner/useInitialFocus';
 import { useRecordForm } from '@/hooks/planner/useRecordForm';
 import { showSnackbar } from '@/stores/snackbar';
 import { buildPhaseCreation } from '@/utils/planner/build-edits';
@@ -20,6 +21,7 @@ export function PhaseSheet({ projectId, phase, onClose }: PhaseSheetProps): Reac
   const { t } = useTranslation();
   const form = useRecordForm(phaseFormSchema, { name: phase?.name ?? '' });
   const { limitError, trySubmitEdits } = useEditSubmission();
+  const nameInputRef = useInitialFocus(true);
 
   function createPhase(): void {
     const fields = form.parseAllFields();
@@ -43,7 +45,7 @@ export function PhaseSheet({ projectId, phase, onClose }: PhaseSheetProps): Reac
       onClose={onClose}
     >
       <Field
-        autoFocus
+        ref={nameInputRef}
         label={t('planner.phase.name')}
         placeholder={t('planner.phase.namePlaceholder')}
         returnKeyType="done"

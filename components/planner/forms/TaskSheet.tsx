@@ -5,6 +5,7 @@ import { CheckboxField } from '@/components/ui/CheckboxField';
 import { DateField } from '@/components/ui/DateField';
 import { Field } from '@/components/ui/Field';
 import { useEditSubmission } from '@/hooks/planner/useEditSubmission';
+import { useInitialFocus } from '@/hooks/planner/useInitialFocus';
 import { useRecordForm } from '@/hooks/planner/useRecordForm';
 import { buildTaskCreation } from '@/utils/planner/build-edits';
 import { taskFormSchema } from '@/utils/planner/form-schemas';
@@ -26,6 +27,7 @@ export function TaskSheet({ projectId, phaseId, task, onClose }: TaskSheetProps)
     proRequired: task?.proRequired ?? false,
   });
   const { limitError, trySubmitEdits } = useEditSubmission();
+  const titleInputRef = useInitialFocus(!task && !form.isDirty);
 
   function createTask(): void {
     const fields = form.parseAllFields();
@@ -58,7 +60,7 @@ export function TaskSheet({ projectId, phaseId, task, onClose }: TaskSheetProps)
       onClose={onClose}
     >
       <Field
-        autoFocus={!task}
+        ref={titleInputRef}
         label={t('planner.task.title')}
         returnKeyType="done"
         onSubmitEditing={saveTask}
