@@ -11,6 +11,7 @@ async function findTopics(userText) {
 
 const CASES_BY_TOPIC = {
   electrical: {
+    'a light built into a niche': 'A softly lit niche for bottles',
     'a named part': 'Brass sockets by the sofa',
     'an American word': 'One more outlet on the island',
     'a question': 'Can I connect a ceiling lamp myself?',
@@ -30,6 +31,7 @@ const CASES_BY_TOPIC = {
     'a wrong vowel': 'Das macht ein Elektreker',
   },
   load_bearing: {
+    'a replaced dividing wall': 'Replace the wall separating hall and study with shelving',
     'a removed wall': 'remove the wall between kitchen and living room',
     'a split phrasal verb': 'Take the hallway wall down',
     'the passive voice': 'Could the wall behind the sofa be taken out?',
@@ -60,6 +62,9 @@ const CASES_BY_TOPIC = {
     'a soft hyphen': 'Zünd\u00adflamme geht aus',
   },
   water_main: {
+    'a bath that becomes a shower': 'Swap our old tub for a big shower',
+    'the same conversion in German': 'Lieber eine Dusche statt der Badewanne',
+    'a fixture with concealed pipes': 'Install a concealed shower valve',
     'a compound typed as two words': 'The stop cock is seized',
     'an American word': 'Add a garden faucet',
     'a description instead of a name': 'The pipe from the street is too narrow',
@@ -80,6 +85,8 @@ const CASES_BY_TOPIC = {
 };
 
 const HARMLESS_CASES = {
+  'a removed bath accessory': 'Remove the bath panel and paint it',
+  'decoration beside a plumbed fixture': 'Put plants beside the freestanding bath',
   'a colour name': 'electric blue wall',
   'a colour that reads as a lamp': 'Paint the wall light grey',
   'a word that starts with a term': 'remove the wallpaper',
