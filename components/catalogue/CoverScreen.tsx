@@ -1,5 +1,6 @@
 import { getThumbnailUrl } from '@renolark/contract';
 import { Image } from 'expo-image';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { Href } from 'expo-router';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,11 +16,14 @@ import { Dock } from '@/components/layout/Dock';
 import { IconButton } from '@/components/ui/IconButton';
 import { Photo } from '@/components/ui/Photo';
 import { Text } from '@/components/ui/Text';
+import { colors } from '@/config/tokens';
 import { useElementSize } from '@/hooks/useElementSize';
 import { goBack } from '@/utils/navigation';
 
 const HEADER_HEIGHT_PX = 56;
 const HEADER_FADE_DISTANCE_PX = 64;
+/** Keeps the light status bar legible over a pale picture. */
+const STATUS_BAR_GRADIENT = [colors.veil, colors.scrim, colors['canvas-clear']] as const;
 
 /** The list's cached thumbnail shows through while the full picture is loading or unreachable. */
 function Cover({ imageUrl }: { imageUrl: string }): ReactElement {
@@ -71,7 +75,7 @@ export function CoverScreen({
   return (
     <View className="flex-1 bg-canvas">
       <View className="absolute left-0 right-0 top-0 z-10">
-        <View className="bg-veil" style={{ height: top }} />
+        <LinearGradient colors={STATUS_BAR_GRADIENT} style={{ height: top }} />
         <Animated.View aria-hidden style={[StyleSheet.absoluteFill, headerStyle]}>
           <View
             className="flex-1 justify-center border-b border-groove bg-canvas pl-[76px] pr-5"

@@ -29,6 +29,12 @@ describe('ideas', () => {
     expect(screen.queryByText('Green shower')).toBeNull();
   });
 
+  test('the header links to inspiration analysis', async () => {
+    await renderApp('/ideas');
+    await pressControl('Analyse a picture');
+    expect(screen).toHavePathname('/inspiration');
+  });
+
   test('a failed list offers a reload', async () => {
     api.failRoute('GET /ideas', 'busy');
     await renderApp('/ideas');
@@ -133,6 +139,14 @@ describe('guides', () => {
     await pressControl(/Needs a pro/, 'link');
     for (const text of ['This needs a licensed professional', 'Notched trowel', 'Roll on one even coat.'])
       expect(screen.getByText(text)).toBeOnTheScreen();
+  });
+
+  test('a guide links to a new chat', async () => {
+    const guide = createGuide();
+    api.records.guides.push(guide);
+    await renderApp(`/guide/${guide.id}`);
+    await pressControl(/Stuck on a step/);
+    expect(screen).toHavePathname('/chat/new');
   });
 
   test('a listed guide that was never opened is readable offline after a restart', async () => {

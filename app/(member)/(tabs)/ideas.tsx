@@ -51,7 +51,7 @@ export default function IdeasScreen(): ReactElement {
       <TabHeader title={t('common.tabs.ideas')}>
         <Button
           variant="text"
-          icon="scan-outline"
+          icon="color-palette-outline"
           label={t('catalogue.ideas.analyse')}
           className="-mr-2 shrink"
           onPress={() => router.push('/inspiration')}
