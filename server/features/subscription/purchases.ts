@@ -52,18 +52,14 @@ export async function savePurchase(
     );
     const stored = await findSubscription(tx, provider, 'providerRef', state.providerRef);
     const replaced = await findSubscription(tx, provider, 'providerRef', state.replacedRef);
-    const successor = await findSubscription(tx, provider, 'replacedRef', state.providerRef);
 
     const newBuyerId = stored?.paymentRef === state.paymentRef ? undefined : buyerId;
-    const userId = await lockFirstUser(tx, [
-      newBuyerId,
-      (stored ?? replaced ?? successor)?.userId,
-      submitterId,
-    ]);
+    const userId = await lockFirstUser(tx, [newBuyerId, (stored ?? replaced)?.userId, submitterId]);
     if (!userId) return;
     if (submitterId && submitterId !== userId) {
       throw new ApiError('receipt_in_use', 'receipt belongs to another account');
     }
+    const successor = await findSubscription(tx, provider, 'replacedRef', state.providerRef);
     if (successor || (stored && stored.stateAt >= state.stateAt)) return;
 
     const values = {

@@ -1,7 +1,7 @@
 /** Apple's and Google's addresses and trust anchor. No setting can change them. */
 export const PRODUCTION_ENDPOINTS = {
-  /** SHA-256 of the certificate "Apple Root CA - G3". */
-  appleRootFingerprint: '63343abfb89a6a03ebb57e9b3f5fa7be7c4f5c756f3017b3a8c488c3653e9179',
+  /** SHA-256 of the public key (SPKI) of "Apple Root CA - G3", which also matches a reissued certificate. */
+  appleRootKeyHash: '9b219d0fbff36a5fb32090571906bceea68617c833a3f61b81e962a8e64db8af',
   appStoreUrl: 'https://api.storekit.apple.com',
   appStoreSandboxUrl: 'https://api.storekit-sandbox.apple.com',
   appleSignInUrl: 'https://appleid.apple.com',

@@ -32,7 +32,7 @@ export function createAppStoreClient(options: AppStoreOptions, endpoints: Provid
   const allowedEnvironments = options.allowsTestPurchases ? ['Production', 'Sandbox'] : ['Production'];
 
   function verifyJws<Payload>(jws: string, schema: z.ZodType<Payload>): Promise<Payload> {
-    return verifySignedData(jws, endpoints.appleRootFingerprint, schema);
+    return verifySignedData(jws, endpoints.appleRootKeyHash, schema);
   }
 
   function assertAppScope({ bundleId, environment = '' }: AppScope): void {

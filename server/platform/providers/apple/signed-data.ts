@@ -29,14 +29,14 @@ function isValidAt({ notBefore, notAfter }: X509Certificate, timeMs: number): bo
 /** Resolves to the leaf's public key if `x5c` is an App Store signing chain under the pinned root. */
 export async function verifyCertificateChain(
   x5c: z.infer<typeof chainSchema>,
-  rootFingerprint: string,
+  rootKeyHash: string,
   signedAtMs: number,
 ): Promise<KeyObject> {
-  assertChain(hash('sha256', Buffer.from(x5c[2], 'base64')) === rootFingerprint, 'root is not trusted');
   const leaf = new X509Certificate(x5c[0]);
   const intermediate = new X509Certificate(x5c[1]);
   const root = new X509Certificate(x5c[2]);
 
+  assertChain(hash('sha256', Buffer.from(root.publicKey.rawData)) === rootKeyHash, 'root is not trusted');
   assertChain(await isIssuedBy(intermediate, root), 'intermediate is not issued by the root');
   assertChain(intermediate.getExtension(BasicConstraintsExtension)?.ca, 'intermediate is not a CA');
   assertChain(intermediate.getExtension(INTERMEDIATE_EXTENSION_OID), "intermediate lacks Apple's extension");
@@ -52,17 +52,13 @@ export async function verifyCertificateChain(
 /** Resolves to the payload of a JWS that the App Store signed, and rejects with `invalid_receipt`. */
 export async function verifySignedData<Payload>(
   jws: string,
-  rootFingerprint: string,
+  rootKeyHash: string,
   payloadSchema: z.ZodType<Payload>,
 ): Promise<Payload> {
   try {
     const payload = decodeJwt(jws);
     const x5c = chainSchema.parse(decodeProtectedHeader(jws).x5c);
-    const key = await verifyCertificateChain(
-      x5c,
-      rootFingerprint,
-      signedDateSchema.parse(payload).signedDate,
-    );
+    const key = await verifyCertificateChain(x5c, rootKeyHash, signedDateSchema.parse(payload).signedDate);
     await compactVerify(jws, key, { algorithms: ['ES256'] });
     return payloadSchema.parse(payload);
   } catch (error) {
