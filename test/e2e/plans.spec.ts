@@ -1,3 +1,4 @@
+import { endPeriod } from '../support/subscriptions';
 import { auditScreen } from './support/audit';
 import { expect, test } from './support/fixtures';
 import {
@@ -7,7 +8,6 @@ import {
   getWishField,
   pressButton,
 } from './support/makeover-steps';
-import { endPeriod } from '../support/subscriptions';
 
 test('check 9: a cancelled plan works until its period ends, and is locked afterwards', async ({
   page,

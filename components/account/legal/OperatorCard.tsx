@@ -13,12 +13,14 @@ export function OperatorCard(): ReactElement {
   const userId = useSessionStore((state) => state.session?.user.id);
   const { name, address, supportEmail } = OPERATOR;
 
-  function composeEmail(): void {
+  async function composeEmail(): Promise<void> {
     // An account can lack an e-mail address, so the subject identifies it by id.
     const subject = userId ? t('legal.operator.accountSubject', { userId }) : t('common.appName');
-    Linking.openURL(`mailto:${supportEmail}?subject=${encodeURIComponent(subject)}`).catch(() =>
-      showSnackbar(t('legal.operator.noMailApp', { email: supportEmail })),
-    );
+    try {
+      await Linking.openURL(`mailto:${supportEmail}?subject=${encodeURIComponent(subject)}`);
+    } catch {
+      showSnackbar(t('legal.operator.noMailApp', { email: supportEmail }));
+    }
   }
 
   return (

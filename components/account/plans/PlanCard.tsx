@@ -21,7 +21,8 @@ interface PlanCardProps {
   isPriceLoading: boolean;
   isCurrent: boolean;
   isSelected: boolean;
-  onSelect(): void;
+  /** Undefined where no plan can be bought, which leaves a plain card. */
+  onSelect: (() => void) | undefined;
 }
 
 export function PlanCard({
@@ -34,49 +35,49 @@ export function PlanCard({
 }: PlanCardProps): ReactElement {
   const { t } = useTranslation();
   const accentTone = isSelected ? 'brass' : 'ink-faint';
-  return (
-    <Touchable
-      role="radio"
-      aria-checked={isSelected}
-      onPress={onSelect}
-      className={`gap-3 rounded-card border p-4 ${isSelected ? 'border-brass bg-brass-wash' : 'border-groove bg-panel'}`}
-    >
-      <View className="min-h-[42px] flex-row flex-wrap items-center justify-between gap-x-3">
-        <View className="flex-row items-center gap-2">
-          <Icon name={isSelected ? 'checkmark-circle' : 'ellipse-outline'} size={24} tone={accentTone} />
+  const content = (
+    <>
+      <View className="flex-row flex-wrap items-start justify-between gap-x-2">
+        <View className="min-h-[42px] flex-row items-center gap-2">
+          {onSelect && (
+            <Icon name={isSelected ? 'checkmark-circle' : 'ellipse-outline'} size={24} tone={accentTone} />
+          )}
           <Text variant="section">{t(`plans.names.${plan}`)}</Text>
+          {isCurrent && <Tag label={t('plans.yourPlan')} className="my-auto" />}
         </View>
         {isPriceLoading && (
           <SkeletonGroup>
-            <Skeleton className="h-9 w-36" />
+            <Skeleton className="mb-4 h-[42px] w-28" />
           </SkeletonGroup>
         )}
         {displayPrice !== undefined && (
-          <Text variant="poster" isTabular>
-            {displayPrice}
-          </Text>
-        )}
-      </View>
-      <View className="flex-row gap-2">
-        <View className="flex-1 gap-1.5">
-          {FEATURES.map(({ name, icon }) => (
-            <View key={name} className="flex-row items-center gap-3 pl-1">
-              <Icon name={icon} size={16} tone={accentTone} />
-              <Text variant="detail" className="flex-1">
-                {t(`plans.features.${plan}.${name}`, { quota: BASIC_QUOTA })}
-              </Text>
-            </View>
-          ))}
-        </View>
-        <View className="items-end">
-          {displayPrice !== undefined && (
-            <Text variant="detail" tone="ink-soft" className="-mt-3">
+          <View className="ml-auto items-end">
+            <Text variant="poster" isTabular>
+              {displayPrice}
+            </Text>
+            <Text variant="fine" tone="ink-soft">
               {t('plans.perMonth')}
             </Text>
-          )}
-          {isCurrent && <Tag label={t('plans.yourPlan')} className="mt-auto" />}
-        </View>
+          </View>
+        )}
       </View>
+      <View className="gap-1.5">
+        {FEATURES.map(({ name, icon }) => (
+          <View key={name} className="flex-row items-center gap-3 pl-1">
+            <Icon name={icon} size={16} tone={accentTone} />
+            <Text variant="detail" className="flex-1">
+              {t(`plans.features.${plan}.${name}`, { quota: BASIC_QUOTA })}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </>
+  );
+  const className = `rounded-card border px-4 pb-4 pt-3 ${isSelected ? 'border-brass bg-brass-wash' : 'border-groove bg-panel'}`;
+  if (!onSelect) return <View className={className}>{content}</View>;
+  return (
+    <Touchable role="radio" aria-checked={isSelected} onPress={onSelect} className={className}>
+      {content}
     </Touchable>
   );
 }

@@ -1,4 +1,4 @@
-import { PAID_PLANS, type PaidPlan, type Subscription } from '@renolark/contract';
+import { type PaidPlan, type Subscription } from '@renolark/contract';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,7 +18,8 @@ import { getPlanChoice } from '@/utils/plan-choice';
 import { LegalLinks } from '../LegalLinks';
 import { BillingNotice } from './BillingNotice';
 import { PlanAction } from './PlanAction';
-import { PlanCard } from './PlanCard';
+import { PlanList } from './PlanList';
+import { PlansBackdrop } from './PlansBackdrop';
 import { PlanStatusCard } from './PlanStatusCard';
 
 interface PlanChooserProps {
@@ -43,8 +44,7 @@ export function PlanChooser({ subscription, initialPlan }: PlanChooserProps): Re
   // A pending or unconfirmed purchase can complete in the background, which makes its notice obsolete.
   const isPurchaseGranted =
     lastAction?.type === 'purchase' && lastAction.plan === (subscription.nextPlan ?? subscription.plan);
-  const getPrice = (plan: PaidPlan): string | undefined =>
-    offers.data?.find((offer) => offer.plan === plan)?.displayPrice;
+  const lastOutcome = isPurchaseGranted ? undefined : billingAction.data;
 
   function reportOutcome(outcome: BillingOutcome): void {
     if (outcome === 'declined') playHaptic('error');
@@ -59,37 +59,38 @@ export function PlanChooser({ subscription, initialPlan }: PlanChooserProps): Re
     if (!billingAction.isPending) billingAction.mutate(action, { onSuccess: reportOutcome });
   }
 
-  function selectPlan(plan: PaidPlan): void {
-    playHaptic('selection');
-    setChosenPlan(plan);
-  }
-
   return (
     <Screen
       header={
-        <Header isModal>
-          {deviceStore && (
-            <Button
-              variant="text"
-              label={t('plans.restore')}
-              isDisabled={!isOnline}
-              busyLabel={pendingActionType === 'restore' && t('plans.restoring')}
-              onPress={() => runAction({ type: 'restore' })}
-              className="-mr-2"
-            />
-          )}
-        </Header>
+        <>
+          {!subscription.provider && <PlansBackdrop />}
+          <Header isModal>
+            {deviceStore && (
+              <Button
+                variant="text"
+                label={t('plans.restore')}
+                isDisabled={!isOnline}
+                busyLabel={pendingActionType === 'restore' && t('plans.restoring')}
+                onPress={() => runAction({ type: 'restore' })}
+                className="-mr-2"
+              />
+            )}
+          </Header>
+        </>
       }
       dock={
         <>
           <ErrorBanner error={billingAction.error} />
-          {!isPurchaseGranted && <BillingNotice outcome={billingAction.data} />}
-          {provider && choice !== 'unavailable' && (
+          <BillingNotice outcome={lastOutcome} />
+          {lastOutcome === 'unconfirmed' && (
+            <Button label={t('plans.checkAgain')} onPress={() => runAction({ type: 'restore' })} />
+          )}
+          {provider && choice !== 'unavailable' && lastOutcome !== 'unconfirmed' && (
             <PlanAction
               choice={choice}
               plan={selectedPlan}
               provider={provider}
-              displayPrice={getPrice(selectedPlan)}
+              displayPrice={offers.data?.find(({ plan }) => plan === selectedPlan)?.displayPrice}
               periodEnd={subscription.periodEnd}
               pendingActionType={pendingActionType}
               onAction={runAction}
@@ -99,7 +100,7 @@ export function PlanChooser({ subscription, initialPlan }: PlanChooserProps): Re
         </>
       }
     >
-      <View className="gap-2">
+      <View className={`justify-end gap-2 ${subscription.provider ? '' : 'max-h-44 grow'}`}>
         <Text role="heading" variant="page">
           {t(hasPlan ? 'plans.yourPlan' : 'plans.title')}
         </Text>
@@ -126,22 +127,11 @@ export function PlanChooser({ subscription, initialPlan }: PlanChooserProps): Re
             }
           />
         )}
-        {isOnline && !offers.data && (
-          <ErrorBanner error={offers.error} action={{ label: t('common.reload'), onPress: offers.refetch }} />
-        )}
-        <View role="radiogroup" aria-label={t('plans.title')} className="gap-3">
-          {PAID_PLANS.map((plan) => (
-            <PlanCard
-              key={plan}
-              plan={plan}
-              displayPrice={getPrice(plan)}
-              isPriceLoading={offers.isLoading}
-              isCurrent={plan === subscription.plan}
-              isSelected={plan === selectedPlan}
-              onSelect={() => selectPlan(plan)}
-            />
-          ))}
-        </View>
+        <PlanList
+          currentPlan={subscription.plan}
+          selectedPlan={choice === 'unavailable' ? null : selectedPlan}
+          onSelect={setChosenPlan}
+        />
         {deviceStore && !hasPlan && (
           <Text variant="fine" tone="ink-faint" className="text-center">
             {t('plans.payment', { store: t(`plans.stores.${deviceStore}`) })}

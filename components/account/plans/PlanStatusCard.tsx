@@ -43,7 +43,7 @@ export function PlanStatusCard({ subscription, onManage }: PlanStatusCardProps):
         tone="caution"
         icon="card-outline"
         title={t('plans.status.pastDue.title')}
-        message={t('plans.status.pastDue.message', values)}
+        message={t('plans.status.pastDue.message')}
         action={{ label: t('plans.cancel'), onPress: manage }}
       />
     );
@@ -62,9 +62,9 @@ export function PlanStatusCard({ subscription, onManage }: PlanStatusCardProps):
         </View>
       </View>
       <View className="flex-row flex-wrap gap-2">
-        <Button variant="outlined" label={t('plans.manage')} onPress={manage} className="grow" />
+        <Button variant="outlined" label={t('plans.manage')} onPress={manage} className="grow basis-32" />
         {!cancelAtPeriodEnd && (
-          <Button variant="outlined" label={t('plans.cancel')} onPress={manage} className="grow" />
+          <Button variant="outlined" label={t('plans.cancel')} onPress={manage} className="grow basis-32" />
         )}
       </View>
     </Card>

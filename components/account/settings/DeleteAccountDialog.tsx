@@ -25,7 +25,8 @@ export function DeleteAccountDialog({ onCancel }: { onCancel(): void }): ReactEl
         busyLabel: deletion.isPending && t('settings.deletion.deleting'),
         onPress: () => deletion.mutate(),
       }}
-      onCancel={onCancel}
+      cancelLabel={t('settings.deletion.keep')}
+      onCancel={() => !deletion.isPending && onCancel()}
     >
       <SubscriptionDeletionNotice />
       {needsManualRevocation && (
