@@ -43,7 +43,6 @@ export function PlanCard({
             <Icon name={isSelected ? 'checkmark-circle' : 'ellipse-outline'} size={24} tone={accentTone} />
           )}
           <Text variant="section">{t(`plans.names.${plan}`)}</Text>
-          {isCurrent && <Tag label={t('plans.yourPlan')} className="my-auto" />}
         </View>
         {isPriceLoading && (
           <SkeletonGroup>
@@ -71,9 +70,12 @@ export function PlanCard({
           </View>
         ))}
       </View>
+      {isCurrent && (
+        <Tag tone="ok" label={t('plans.yourPlan')} className="absolute -top-3 left-4 border border-ok" />
+      )}
     </>
   );
-  const className = `rounded-card border px-4 pb-4 pt-3 ${isSelected ? 'border-brass bg-brass-wash' : 'border-groove bg-panel'}`;
+  const className = `rounded-card border px-4 pb-4 pt-3 ${isCurrent ? 'mt-2' : ''} ${isSelected ? 'border-brass bg-brass-wash' : 'border-groove bg-panel'}`;
   if (!onSelect) return <View className={className}>{content}</View>;
   return (
     <Touchable role="radio" aria-checked={isSelected} onPress={onSelect} className={className}>
