@@ -1,5 +1,22 @@
 import { randomUUID } from 'node:crypto';
 
+export const DEFAULT_FIELDS = {
+  project: { name: 'Bathroom', roomType: 'bathroom', budgetEur: null, phaseOrder: [] },
+  phase: { name: 'Plan' },
+  task: { title: 'Measure', done: false, dueDate: null, proRequired: false, sourceKey: null },
+  shoppingItem: {
+    name: 'Grout',
+    quantity: 1,
+    unit: 'piece',
+    packSize: null,
+    priceEur: null,
+    retailerId: null,
+    url: null,
+    bought: false,
+    sourceKey: null,
+  },
+};
+
 export const getTimestamp = (offsetMs = 0) => new Date(Date.now() + offsetMs).toISOString();
 
 export function postRecord(user, path, fields) {

@@ -16,6 +16,8 @@ import type { ProjectDialog } from '../ProjectDialogs';
 import { PhaseCard } from './PhaseCard';
 
 const CARD_GAP = 12;
+/** The default of 5 cancels a fast drag, which moves further than that before its first frame. */
+const DRAG_ACTIVATION_FAIL_OFFSET = 200;
 
 interface MountedCard {
   id: string;
@@ -23,7 +25,7 @@ interface MountedCard {
   mountedTaskCount: number;
 }
 
-/** Selects the leading cards that fit in `rowLimit`. A card's header and each of its open tasks count as a row. */
+/** Selects the leading cards that fit in `rowLimit`. A card's header and each of its visible tasks count as a row. */
 function selectMountedCards(phases: PhaseDetail[], collapsedIds: string[], rowLimit: number): MountedCard[] {
   const cards: MountedCard[] = [];
   let remainingRowCount = rowLimit;
@@ -88,6 +90,7 @@ export function PhaseList({ project, rowLimit, scrollRef, onOpenDialog }: PhaseL
         rowGap={CARD_GAP}
         customHandle
         dragActivationDelay={0}
+        dragActivationFailOffset={DRAG_ACTIVATION_FAIL_OFFSET}
         activeItemScale={1.02}
         inactiveItemOpacity={1}
         enableActiveItemSnap={false}

@@ -2,7 +2,6 @@ import type { ProjectDetail } from '@renolark/contract';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ListCard } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useRetailers } from '@/hooks/planner/useRetailers';
 import type { ProjectDialog } from '../ProjectDialogs';
@@ -29,11 +28,17 @@ export function ShoppingList({ project, rowLimit, onOpenDialog }: ShoppingListPr
   return (
     <View className="gap-3">
       <TotalCard project={project} />
-      <ListCard>
-        {project.shoppingItems.slice(0, rowLimit).map((item) => (
-          <ShoppingRow key={item.id} item={item} retailers={retailers} onOpenDialog={onOpenDialog} />
+      <View className="rounded-card border border-groove bg-panel">
+        {project.shoppingItems.slice(0, rowLimit).map((item, index) => (
+          <ShoppingRow
+            key={item.id}
+            item={item}
+            hasDivider={index > 0}
+            retailers={retailers}
+            onOpenDialog={onOpenDialog}
+          />
         ))}
-      </ListCard>
+      </View>
     </View>
   );
 }

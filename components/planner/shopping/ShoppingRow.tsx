@@ -14,12 +14,15 @@ import { SyncBadge } from '../SyncTag';
 
 interface ShoppingRowProps {
   item: ShoppingItem;
+  /** Drawn by the memoised row, because `ListCard` would render every divider again on each tick. */
+  hasDivider: boolean;
   retailers: Retailer[];
   onOpenDialog(dialog: ProjectDialog): void;
 }
 
 export const ShoppingRow = memo(function ShoppingRow({
   item,
+  hasDivider,
   retailers,
   onOpenDialog,
 }: ShoppingRowProps): ReactElement {
@@ -30,7 +33,9 @@ export const ShoppingRow = memo(function ShoppingRow({
   const mainTone = bought ? 'ink-faint' : 'ink';
   const openForm = (): void => onOpenDialog({ type: 'itemForm', item });
   return (
-    <View className="flex-row items-start pl-1.5 pr-3">
+    <View
+      className={`flex-row items-start border-groove pl-1.5 pr-3 ${hasDivider ? 'border-t' : 'border-t-0'}`}
+    >
       <View className="pt-px">
         <Checkbox
           label={name}
@@ -55,7 +60,7 @@ export const ShoppingRow = memo(function ShoppingRow({
           <Text
             variant="item"
             tone={mainTone}
-            className={`shrink grow basis-32 ${bought ? 'line-through' : 'no-underline'}`}
+            className={`max-w-full shrink grow basis-32 ${bought ? 'line-through' : 'no-underline'}`}
           >
             {name}
           </Text>

@@ -13,7 +13,7 @@ export const MAX_PLANNER_RECORD_COUNTS: Record<PlannerRecordKind, number> = {
   shoppingItem: 2000,
 };
 
-export const PLANNER_FIELD_LIMITS = {
+const FIELD_LIMITS = {
   nameLength: 60,
   titleLength: 200,
   unitLength: 30,
@@ -38,42 +38,40 @@ function createDecimalSchema(maxDecimals: number, maxValue: number): z.ZodNumber
 // Each schema below lists the fields that can be edited, and that last-write-wins applies to one by one.
 
 export const projectFieldsSchema = z.object({
-  name: createTextSchema(1, PLANNER_FIELD_LIMITS.nameLength),
+  name: createTextSchema(1, FIELD_LIMITS.nameLength),
   roomType: roomTypeSchema,
-  budgetEur: createDecimalSchema(2, PLANNER_FIELD_LIMITS.budgetEur).nullable(),
+  budgetEur: createDecimalSchema(2, FIELD_LIMITS.budgetEur).nullable(),
   phaseOrder: z.array(idSchema).max(MAX_PLANNER_RECORD_COUNTS.phase),
 });
 export type ProjectFields = z.infer<typeof projectFieldsSchema>;
 
-export const phaseFieldsSchema = z.object({ name: createTextSchema(1, PLANNER_FIELD_LIMITS.nameLength) });
-export type PhaseFields = z.infer<typeof phaseFieldsSchema>;
+export const phaseFieldsSchema = z.object({ name: createTextSchema(1, FIELD_LIMITS.nameLength) });
 
 export const taskFieldsSchema = z.object({
-  title: createTextSchema(1, PLANNER_FIELD_LIMITS.titleLength),
+  title: createTextSchema(1, FIELD_LIMITS.titleLength),
   done: z.boolean(),
   dueDate: z.iso
     .date()
     .refine(
-      (date) => date >= PLANNER_FIELD_LIMITS.earliestDueDate,
-      `must not be before ${PLANNER_FIELD_LIMITS.earliestDueDate}`,
+      (date) => date >= FIELD_LIMITS.earliestDueDate,
+      `must not be before ${FIELD_LIMITS.earliestDueDate}`,
     )
     .nullable(),
   proRequired: z.boolean(),
 });
-export type TaskFields = z.infer<typeof taskFieldsSchema>;
 
 export const shoppingItemFieldsSchema = z.object({
-  name: createTextSchema(1, PLANNER_FIELD_LIMITS.titleLength),
-  quantity: createDecimalSchema(3, PLANNER_FIELD_LIMITS.quantity).positive(),
+  name: createTextSchema(1, FIELD_LIMITS.titleLength),
+  quantity: createDecimalSchema(3, FIELD_LIMITS.quantity).positive(),
   /** A `SalesUnit`, or any other text, which is shown as it is. */
-  unit: createTextSchema(1, PLANNER_FIELD_LIMITS.unitLength),
-  packSize: createTextSchema(1, PLANNER_FIELD_LIMITS.nameLength).nullable(),
-  priceEur: createDecimalSchema(2, PLANNER_FIELD_LIMITS.priceEur).nullable(),
+  unit: createTextSchema(1, FIELD_LIMITS.unitLength),
+  packSize: createTextSchema(1, FIELD_LIMITS.nameLength).nullable(),
+  priceEur: createDecimalSchema(2, FIELD_LIMITS.priceEur).nullable(),
   retailerId: idSchema.nullable(),
-  url: createTextSchema(1, PLANNER_FIELD_LIMITS.urlLength).check(z.httpUrl()).nullable(),
+  url: createTextSchema(1, FIELD_LIMITS.urlLength).check(z.httpUrl()).nullable(),
   bought: z.boolean(),
 });
 export type ShoppingItemFields = z.infer<typeof shoppingItemFieldsSchema>;
 
 /** Identifies the material or safety topic that a record was made from. Unique within a project. */
-export const sourceKeySchema = createTextSchema(1, PLANNER_FIELD_LIMITS.nameLength).nullable();
+export const sourceKeySchema = createTextSchema(1, FIELD_LIMITS.nameLength).nullable();

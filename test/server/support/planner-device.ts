@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { SyncEngine } from '@/services/planner/sync-engine';
 import { ServerClock } from '@/services/server-clock';
 import { AppError } from '@/utils/errors';
+import { DEFAULT_FIELDS } from '../../support/planner-records';
 
 const ANDROID_MAX_VALUE_BYTES = 2 * 1024 * 1024;
 
@@ -63,23 +64,6 @@ export async function createDevice(user, { clockErrorMs = 0 } = {}) {
   await device.syncProjects();
   return device;
 }
-
-const DEFAULT_FIELDS = {
-  project: { name: 'Bathroom', roomType: 'bathroom', budgetEur: null, phaseOrder: [] },
-  phase: { name: 'Plan' },
-  task: { title: 'Measure', done: false, dueDate: null, proRequired: false, sourceKey: null },
-  shoppingItem: {
-    name: 'Grout',
-    quantity: 1,
-    unit: 'piece',
-    packSize: null,
-    priceEur: null,
-    retailerId: null,
-    url: null,
-    bought: false,
-    sourceKey: null,
-  },
-};
 
 /** Returns functions that build edits of the project `projectId`. */
 export function createEditBuilder(projectId = randomUUID()) {

@@ -1,24 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { PLANNER_RECORD_PATHS } from '@renolark/contract';
 import { applyEdit } from '@/utils/planner/apply-edit';
+import { DEFAULT_FIELDS } from '../../../support/planner-records';
 
 const createRecord = (fields) => ({ id: randomUUID(), updatedAt: '2020-01-01T00:00:00.000Z', ...fields });
 
 /** `phases` (each with `tasks`) and `shoppingItems` hold only the fields that differ from the defaults. */
 export function createProject({ phases = [], shoppingItems = [], ...fields } = {}) {
-  const project = createRecord({ name: 'Bathroom', roomType: 'bathroom', budgetEur: null, phaseOrder: [] });
+  const project = createRecord(DEFAULT_FIELDS.project);
   const projectId = project.id;
-  const taskDefaults = { done: false, dueDate: null, proRequired: false, sourceKey: null };
-  const itemDefaults = {
-    quantity: 1,
-    unit: 'piece',
-    packSize: null,
-    priceEur: null,
-    retailerId: null,
-    url: null,
-    bought: false,
-    sourceKey: null,
-  };
   return {
     ...project,
     createdAt: project.updatedAt,
@@ -28,10 +18,12 @@ export function createProject({ phases = [], shoppingItems = [], ...fields } = {
       const phase = createRecord({ projectId, name, position });
       return {
         ...phase,
-        tasks: tasks.map((task) => createRecord({ ...taskDefaults, phaseId: phase.id, ...task })),
+        tasks: tasks.map((task) => createRecord({ ...DEFAULT_FIELDS.task, phaseId: phase.id, ...task })),
       };
     }),
-    shoppingItems: shoppingItems.map((item) => createRecord({ ...itemDefaults, projectId, ...item })),
+    shoppingItems: shoppingItems.map((item) =>
+      createRecord({ ...DEFAULT_FIELDS.shoppingItem, projectId, ...item }),
+    ),
     ...fields,
   };
 }
