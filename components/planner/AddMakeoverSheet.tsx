@@ -32,6 +32,7 @@ export function AddMakeoverSheet({
     <ProjectPickerSheet
       roomType={roomType}
       buildAdditions={buildAdditions}
+      targetTab={includesMaterials && materials.length > 0 ? 'shopping' : 'makeovers'}
       onAdded={onClose}
       onClose={onClose}
     >

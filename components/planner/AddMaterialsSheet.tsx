@@ -25,6 +25,7 @@ export function AddMaterialsSheet({
     <ProjectPickerSheet
       roomType={roomType}
       buildAdditions={(project) => buildMaterialEdits(project, materials)}
+      targetTab="shopping"
       onAdded={handleAdded}
       onClose={onClose}
     />

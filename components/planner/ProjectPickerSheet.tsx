@@ -16,12 +16,15 @@ import type { Edit } from '@/utils/planner/edits';
 import { projectFormSchema } from '@/utils/planner/form-schemas';
 import { FormSheet } from './forms/FormSheet';
 import { ProjectFields } from './forms/ProjectFields';
+import type { ProjectTab } from './ProjectTabs';
 
 interface ProjectPickerSheetProps extends PropsWithChildren {
   /** Prefills a new project. */
   roomType: RoomType;
   /** Returns the edits that add whatever `project` does not have yet. */
   buildAdditions(project: ProjectDetail): Edit[];
+  /** The tab that the snackbar's action opens. */
+  targetTab: ProjectTab;
   onAdded(): void;
   onClose(): void;
 }
@@ -30,6 +33,7 @@ interface ProjectPickerSheetProps extends PropsWithChildren {
 export function ProjectPickerSheet({
   roomType,
   buildAdditions,
+  targetTab,
   onAdded,
   onClose,
   children,
@@ -49,12 +53,11 @@ export function ProjectPickerSheet({
   function addToProject(project: ProjectDetail, creationEdits: Edit[] = []): void {
     const edits = [...creationEdits, ...buildAdditions(project)];
     if (!trySubmitEdits(edits)) return;
-    const tab = edits.some((edit) => edit.kind === 'shoppingItem') ? 'shopping' : 'phases';
     showSnackbar(
       t(edits.length > 0 ? 'planner.add.added' : 'planner.add.alreadyAdded', { name: project.name }),
       {
         label: t('planner.add.view'),
-        onPress: () => router.push(`/project/${project.id}?tab=${tab}`),
+        onPress: () => router.push(`/project/${project.id}?tab=${targetTab}`),
       },
     );
     onAdded();

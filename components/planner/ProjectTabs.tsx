@@ -18,7 +18,7 @@ import { SyncBanners } from './SyncBanners';
 import { SyncTag } from './SyncTag';
 
 export const PROJECT_TABS = ['phases', 'shopping', 'makeovers'] as const;
-type ProjectTab = (typeof PROJECT_TABS)[number];
+export type ProjectTab = (typeof PROJECT_TABS)[number];
 
 const SEGMENTS_CHILD_INDEX = 1;
 
