@@ -40,7 +40,7 @@ export const generateAnalysis: JobHandler = async ({ db, files, languageModel },
       maxTokens: 3500,
       signal,
     }),
-    readImage(files, job.sourceMediaId, 'thumbnail').then(extractPalette),
+    extractPalette(screenshot),
   ]);
   const { verdict, roomType, materials } = findings;
   if (verdict === 'refused') throw new ModelError('refused_content', 'verdict is "refused"');

@@ -8,7 +8,8 @@ const HUE_SECTOR_DEGREES = 60;
 const MAX_NEUTRAL_CHROMA = 0.025;
 const SAMPLE_STRIDE = 7;
 const SAMPLE_EDGE_PX = 320;
-const MIN_SWATCH_SHARE = 0.007;
+/** More than the one row of blended pixels that lies between two surfaces. */
+const MIN_SWATCH_SHARE = 0.01;
 const MIN_SWATCH_DISTANCE = 0.025;
 /** Light and shade on one surface differ mostly in lightness, so lightness counts less than chroma and hue. */
 const LIGHTNESS_WEIGHT = 0.3;

@@ -1,4 +1,5 @@
 import type { ImageSize } from '../../platform/images/encode';
+import { createCellGrid, findConnectedComponents, type CellGrid } from './cell-grid';
 
 /** Packed 8-bit RGB pixels. */
 interface RgbImage extends ImageSize {
@@ -15,7 +16,6 @@ const MAX_NEUTRAL_CHANNEL_SPREAD = 10;
 const FRAME_CHANNEL_TOLERANCE = 6;
 const MIN_FRAME_PIXELS_PER_CELL = CELL_EDGE_PX;
 
-const createRange = (length: number): number[] => Array.from({ length }, (_, index) => index);
 const unpackChannels = (color: number): number[] => [color >> 16, (color >> 8) & 0xff, color & 0xff];
 
 function isWhiteOrBlack(color: number): boolean {
@@ -38,67 +38,34 @@ function findFrameColors({ pixels, width, height }: RgbImage): number[][] {
     .map(([color]) => unpackChannels(color));
 }
 
-/** Splits `cells`, which are row-major indexes, into groups that are connected horizontally or vertically. */
-function findConnectedComponents(cells: number[], columnCount: number): number[][] {
-  const unvisitedCells = new Set(cells);
-  const components: number[][] = [];
-  for (const startCell of unvisitedCells) {
-    unvisitedCells.delete(startCell);
-    const component = [startCell];
-    for (const cell of component) {
-      const neighbors = [cell - columnCount, cell + columnCount];
-      if (cell % columnCount > 0) neighbors.push(cell - 1);
-      if (cell % columnCount < columnCount - 1) neighbors.push(cell + 1);
-      for (const neighbor of neighbors) if (unvisitedCells.delete(neighbor)) component.push(neighbor);
-    }
-    components.push(component);
+function findFrameColoredCells(image: RgbImage, grid: CellGrid): number[] {
+  const { pixels, width, height } = image;
+  const frameColors = findFrameColors(image);
+  const framePixelCounts = new Map<number, number>();
+  for (let pixelIndex = 0; pixelIndex < width * height; pixelIndex += 1) {
+    const matchesChannel = (value: number, channel: number): boolean =>
+      Math.abs(pixels.readUInt8(pixelIndex * 3 + channel) - value) <= FRAME_CHANNEL_TOLERANCE;
+    if (!frameColors.some((channels) => channels.every(matchesChannel))) continue;
+    const cell = grid.getCell(pixelIndex);
+    framePixelCounts.set(cell, (framePixelCounts.get(cell) ?? 0) + 1);
   }
-  return components;
+  return grid.cells.filter((cell) => (framePixelCounts.get(cell) ?? 0) >= MIN_FRAME_PIXELS_PER_CELL);
 }
 
 /**
  * Returns the indexes of the pixels that make up a screenshot's main photo. The frame is the flat white or
  * black area that reaches the image's edge. The main photo is the largest area that remains, which leaves out
- * buttons, captions and other thumbnails. Working on cells keeps hairlines from joining or splitting areas.
+ * buttons, captions and other thumbnails. Working on cells keeps hairlines from joining areas.
  */
 export function findPhotoPixels(image: RgbImage): number[] {
-  const { pixels, width, height } = image;
-  const columnCount = Math.ceil(width / CELL_EDGE_PX);
-  const cellCount = columnCount * Math.ceil(height / CELL_EDGE_PX);
-  const getCell = (pixelIndex: number): number =>
-    Math.floor(pixelIndex / width / CELL_EDGE_PX) * columnCount +
-    Math.floor((pixelIndex % width) / CELL_EDGE_PX);
-  const isEdgeCell = (cell: number): boolean =>
-    cell < columnCount ||
-    cell >= cellCount - columnCount ||
-    [0, columnCount - 1].includes(cell % columnCount);
-
-  const frameColors = findFrameColors(image);
-  const framePixelCounts = new Map<number, number>();
-  for (let pixelIndex = 0; pixelIndex < width * height; pixelIndex += 1) {
-    const hasFrameColor = frameColors.some((channels) =>
-      channels.every(
-        (value, channel) =>
-          Math.abs(pixels.readUInt8(pixelIndex * 3 + channel) - value) <= FRAME_CHANNEL_TOLERANCE,
-      ),
-    );
-    const cell = getCell(pixelIndex);
-    if (hasFrameColor) framePixelCounts.set(cell, (framePixelCounts.get(cell) ?? 0) + 1);
-  }
-
-  const allCells = createRange(cellCount);
-  const frameColoredCells = allCells.filter(
-    (cell) => (framePixelCounts.get(cell) ?? 0) >= MIN_FRAME_PIXELS_PER_CELL,
-  );
-  const frameCells = new Set(
-    findConnectedComponents(frameColoredCells, columnCount)
-      .filter((component) => component.some(isEdgeCell))
-      .flat(),
-  );
-  const contentCells = allCells.filter((cell) => !frameCells.has(cell));
-  const [largestComponent] = findConnectedComponents(contentCells, columnCount).sort(
-    (a, b) => b.length - a.length,
-  );
-  const photoCells = new Set(largestComponent ?? allCells);
-  return createRange(width * height).filter((pixelIndex) => photoCells.has(getCell(pixelIndex)));
+  const grid = createCellGrid(image, CELL_EDGE_PX);
+  const frameCells = findConnectedComponents(findFrameColoredCells(image, grid), grid)
+    .filter((component) => component.some(grid.isEdgeCell))
+    .flat();
+  // Dilated by one cell, because JPEG tints the frame where it meets the photo.
+  const excludedCells = new Set([...frameCells, ...frameCells.flatMap(grid.getNeighbors)]);
+  const contentCells = grid.cells.filter((cell) => !excludedCells.has(cell));
+  const [largestComponent] = findConnectedComponents(contentCells, grid).sort((a, b) => b.length - a.length);
+  const photoCells = new Set(largestComponent ?? grid.cells);
+  return [...Array(image.width * image.height).keys()].filter((index) => photoCells.has(grid.getCell(index)));
 }

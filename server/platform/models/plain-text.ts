@@ -2,10 +2,10 @@ type Replacement = [pattern: RegExp, replacement: string];
 
 /** Applied in order. Inline marks must enclose their text, so that "3 * 4 * 2" and "3*4*2" stay as written. */
 const MARKUP_REPLACEMENTS: Replacement[] = [
-  // Fenced JSON, other fences, and JSON that starts a line.
+  // Fenced JSON, other fences, and bare JSON.
   [/```json.*?(```|$)/gis, ''],
   [/^ *```.*\n?/gm, ''],
-  [/^ *(\[\s*)?\{\s*"\w+"\s*:.*[}\]]/gms, ''],
+  [/(\[\s*)?\{\s*"\w+"\s*:.*\}(\s*\])?/gs, ''],
   // Horizontal rules and the divider row of a table.
   [/^[ |:]*[-*_=][-*_= |:]{2,}$\n?/gm, ''],
   // Table rows.
