@@ -40,11 +40,6 @@ export function FinishedAnalysis({ analysis }: { analysis: Analysis }): ReactEle
   const hasSelection = selectedIds.length > 0;
   useAnnouncement(t('inspiration.result.ready'));
 
-  function handleAdded(): void {
-    setIsSheetOpen(false);
-    setSelectedIds([]);
-  }
-
   return (
     <Screen
       header={<AnalysisHeader reportableId={id} />}
@@ -89,7 +84,7 @@ export function FinishedAnalysis({ analysis }: { analysis: Analysis }): ReactEle
         <AddMaterialsSheet
           materials={materials.filter((item) => selectedIds.includes(item.id))}
           roomType={roomType}
-          onAdded={handleAdded}
+          onAdded={() => setSelectedIds([])}
           onClose={() => setIsSheetOpen(false)}
         />
       )}
