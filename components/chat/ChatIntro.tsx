@@ -2,55 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Icon, type IconName } from '@/components/ui/Icon';
-import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import { useAiAccess } from '@/hooks/quota/useAiAccess';
+import { StarterQuestions, type StarterQuestionsProps } from './StarterQuestions';
 
-const STARTERS = [
-  { topic: 'paint', icon: 'color-fill-outline' },
-  { topic: 'floor', icon: 'layers-outline' },
-  { topic: 'rented', icon: 'key-outline' },
-] as const satisfies { topic: string; icon: IconName }[];
-
-interface ChatIntroProps {
-  /** The question for which a chat is being created. */
-  pendingText?: string;
-  onAsk(text: string): void;
-}
-
-/** Says what the chat is, and offers three starter questions. */
-export function ChatIntro({ pendingText, onAsk }: ChatIntroProps): ReactElement {
-  const { t } = useTranslation();
-  const { requestAccess } = useAiAccess('chat');
+export function ChatIntro(starterProps: StarterQuestionsProps): ReactElement {
+  const { t } = useTranslation('translation', { keyPrefix: 'chat.intro' });
   return (
-    <View className="grow gap-2">
-      <EmptyState
-        icon="chatbubbles-outline"
-        title={t('chat.intro.title')}
-        message={t('chat.intro.message')}
-      />
-      {STARTERS.map(({ topic, icon }) => {
-        const text = t(`chat.starters.${topic}`);
-        return (
-          <Touchable
-            key={topic}
-            disabled={pendingText !== undefined}
-            onPress={() => requestAccess() && onAsk(text)}
-            className="min-h-14 flex-row items-center gap-3 rounded-card border border-groove bg-panel px-4 py-3"
-          >
-            <View className="w-5">
-              {pendingText === text ? <Spinner /> : <Icon name={icon} tone="brass" />}
-            </View>
-            <Text variant="label" className="flex-1">
-              {text}
-            </Text>
-          </Touchable>
-        );
-      })}
-      <Text variant="fine" tone="ink-faint" className="mt-1 text-center">
-        {t('chat.intro.privacy')}
+    <View className="grow gap-3">
+      <EmptyState icon="chatbubbles-outline" title={t('title')} message={t('message')} />
+      <StarterQuestions {...starterProps} />
+      <Text variant="fine" tone="ink-faint" className="text-center">
+        {t('privacy')}
       </Text>
     </View>
   );

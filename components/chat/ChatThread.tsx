@@ -47,6 +47,8 @@ export function ChatThread({ chatId }: { chatId: string }): ReactElement {
     setChatDraft(chatId, '');
   }
 
+  // The server titles a chat from its first question, which can still be on its way.
+  const title = chat && (chat.title || (exchanges.at(-1)?.question.text ?? t('chat.new')));
   const skeleton = (
     <>
       <Skeleton className="h-12 w-2/3 self-end" />
@@ -55,7 +57,7 @@ export function ChatThread({ chatId }: { chatId: string }): ReactElement {
   );
   return (
     <View className="flex-1 bg-canvas">
-      <Header title={chat && (chat.title || t('chat.new'))} fallbackHref="/chats">
+      <Header title={title} fallbackHref="/chats">
         <ChatMenu chatId={chatId} label={t('common.moreActions')} onDeleted={returnToChats} />
       </Header>
       {/* An unanswered question already shows the failure, with its own retry. */}

@@ -38,7 +38,7 @@ function ComposerNote({ lock, length }: { lock: AiLock | null; length: number })
         {getNote()}
       </Text>
       {showsCounter && (
-        <Text variant="fine" tone={tone} isTabular>
+        <Text variant="fine" tone={tone} isTabular className="shrink-0">
           {t('chat.composer.count', { length: formatNumber(length), max: formatNumber(QUESTION_MAX_LENGTH) })}
         </Text>
       )}
@@ -81,7 +81,7 @@ export function Composer({ chatId, isBusy = false, onSend }: ComposerProps): Rea
           onChangeText={(newDraft) => setChatDraft(chatId, newDraft)}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          className="max-h-[140px] min-h-11 flex-1 py-2.5 pl-3 font-body text-prose text-ink web:outline-none"
+          className="max-h-[140px] min-h-11 flex-1 py-2.5 pl-3.5 font-body text-prose text-ink web:outline-none"
         />
         <Touchable
           aria-label={t('send')}

@@ -6,6 +6,7 @@ import { MaterialRow } from '@/components/materials/MaterialRow';
 import { TotalCard } from '@/components/materials/TotalCard';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
 import { formatCostRange } from './cost-range';
 
 interface AnalysisMaterialsProps {
@@ -20,7 +21,7 @@ export function AnalysisMaterials({
   onSelectionChange,
 }: AnalysisMaterialsProps): ReactElement {
   const { t } = useTranslation('translation', { keyPrefix: 'inspiration.result' });
-  const { materials, roomType, asbestosNote } = analysis;
+  const { materials, roomType, description, asbestosNote } = analysis;
   const roomSize = TYPICAL_ROOM_SIZES[roomType];
   const selectionAction =
     selectedIds.length === materials.length
@@ -44,15 +45,21 @@ export function AnalysisMaterials({
   }
 
   return (
-    <>
-      <TotalCard
-        total={formatCostRange(analysis)}
-        assumption={t('sizeNote', { room: t(`rooms.${roomType}`), ...roomSize })}
-        unpricedCount={materials.filter((item) => item.costMinEur === null).length}
-      />
-      <Section title={t('materials')} action={selectionAction}>
-        <MaterialLists materials={materials} asbestosNote={asbestosNote} renderRow={renderRow} />
-      </Section>
-    </>
+    <Section title={t('materials')} action={selectionAction}>
+      <Text tone="ink-soft">{description}</Text>
+      <MaterialLists materials={materials} asbestosNote={asbestosNote} renderRow={renderRow} />
+    </Section>
+  );
+}
+
+export function AnalysisTotal({ analysis }: { analysis: Analysis }): ReactElement {
+  const { t } = useTranslation('translation', { keyPrefix: 'inspiration.result' });
+  const { materials, roomType } = analysis;
+  return (
+    <TotalCard
+      total={formatCostRange(analysis)}
+      assumption={t('sizeNote', { room: t(`rooms.${roomType}`), ...TYPICAL_ROOM_SIZES[roomType] })}
+      unpricedCount={materials.filter((item) => item.costMinEur === null).length}
+    />
   );
 }

@@ -2,7 +2,7 @@ import type { Analysis, ReportReason } from '@renolark/contract';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { deleteAnalysis, reportAnalysis, startAnalysis } from '@/services/analyses';
 import { ignoreNotFound } from '@/utils/errors';
-import { refreshAnalysisList, removeCachedAnalysis } from './analysis-cache';
+import { cacheStartedAnalysis, refreshAnalysisList, removeCachedAnalysis } from './analysis-cache';
 
 async function deleteAndUncache(id: string): Promise<void> {
   await deleteAnalysis(id).catch(ignoreNotFound);
@@ -17,7 +17,8 @@ export function useDeleteAnalysis(id: string): UseMutationResult<void, Error, vo
 export function useRetryAnalysis({ id, imageUrl }: Analysis): UseMutationResult<Analysis, Error, void> {
   return useMutation({
     mutationFn: () => startAnalysis(imageUrl, `retry-${id}`),
-    onSuccess() {
+    onSuccess(analysis) {
+      cacheStartedAnalysis(analysis);
       deleteAndUncache(id).catch(refreshAnalysisList);
     },
   });

@@ -13,7 +13,7 @@ import {
 } from '@/stores/inspiration-draft';
 import { getErrorCode } from '@/utils/errors';
 import { assertUploadable } from '@/utils/local-image';
-import { refreshAnalysisList } from './analysis-cache';
+import { cacheStartedAnalysis, refreshAnalysisList } from './analysis-cache';
 
 type PickOutcome = 'ready' | 'cancelled' | 'denied';
 
@@ -56,7 +56,10 @@ export function useSubmitScreenshot(): ScreenshotSubmission {
         screenshot.uploadedUrl ?? (await uploadScreenshot(screenshot)),
         screenshot.idempotencyKey,
       ),
-    onSuccess: (_analysis, screenshot) => replaceSubmittedScreenshot(screenshot, null),
+    onSuccess(analysis, screenshot) {
+      cacheStartedAnalysis(analysis);
+      replaceSubmittedScreenshot(screenshot, null);
+    },
     onError(error, screenshot) {
       // The server deletes an unused upload after a day, so the next attempt uploads it again.
       if (getErrorCode(error) === 'invalid_image_url')

@@ -1,6 +1,7 @@
 import { expect, test } from '@jest/globals';
 import * as ImagePicker from 'expo-image-picker';
 import { screen } from 'expo-router/testing-library';
+import { usePlannerStore } from '@/stores/planner';
 import { createAnalysis } from './api/routes/analyses';
 import { api } from './api/server';
 import { flushUpdates, pressControl, renderApp, setOnline } from './support/render-app';
@@ -86,6 +87,15 @@ test('the dock counts the ticked items', async () => {
   await pressControl('Select all');
   await pressControl('Round mirror', 'checkbox');
   expect(screen.getByRole('button', { name: 'Add 1 item to a project' })).toBeEnabled();
+});
+
+test('with nothing ticked, the dock adds every item', async () => {
+  await openAnalysis();
+  await pressControl('Add all items to a project');
+  await pressControl(/New project/);
+  await pressControl('Create and add');
+  const [{ shoppingItems }] = usePlannerStore.getState().projects;
+  expect(shoppingItems.map(({ name }) => name)).toEqual(['Grey floor tiles', 'Round mirror']);
 });
 
 test.each([

@@ -41,7 +41,7 @@ test('check 5: two analysed items reach the Shopping tab and its total', async (
   await expect(page.getByRole('tab', { name: 'Shopping', selected: true })).toBeVisible();
   await expect(page.getByRole('button', { name: /^Round mirror/ })).toContainText('€80.00');
   await expect(page.getByRole('button', { name: /^Oak shelves/ })).toContainText('€28.00');
-  await expect(page.getByText('€141.00').last()).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Estimated total' })).toContainText('€141.00');
 });
 
 test('the last analysis of a period shows a tall screenshot whole, and the next needs an upgrade', async ({

@@ -6,6 +6,7 @@ import { FlatList, View } from 'react-native';
 import { ChatIntro } from '@/components/chat/ChatIntro';
 import { ChatLockCard } from '@/components/chat/ChatLockCard';
 import { ChatRow } from '@/components/chat/ChatRow';
+import { StarterQuestions } from '@/components/chat/StarterQuestions';
 import { TabHeader } from '@/components/layout/TabHeader';
 import { AiButton } from '@/components/quota/AiButton';
 import { ErrorBanner } from '@/components/ui/Banner';
@@ -60,7 +61,13 @@ export default function ChatsScreen(): ReactElement {
               <Skeleton key={index} className="h-[72px]" />
             ))}
           >
-            {() => !needsPlan && <ChatIntro pendingText={pendingText} onAsk={startChat} />}
+            {() =>
+              needsPlan ? (
+                <StarterQuestions onAsk={startChat} />
+              ) : (
+                <ChatIntro pendingText={pendingText} onAsk={startChat} />
+              )
+            }
           </QueryState>
         }
         ListFooterComponent={<View style={{ height: tabBarClearance }} />}

@@ -40,7 +40,7 @@ function selectSwatches(candidates: Color[]): Color[] {
 
 async function samplePhotoColors(jpeg: Buffer): Promise<Color[]> {
   const { data: pixels, info } = await sharp(jpeg)
-    .resize(SAMPLE_EDGE_PX, SAMPLE_EDGE_PX, { fit: 'inside', kernel: 'nearest' })
+    .resize(SAMPLE_EDGE_PX, SAMPLE_EDGE_PX, { fit: 'inside', kernel: 'nearest', withoutEnlargement: true })
     .raw()
     .toBuffer({ resolveWithObject: true });
   return findPhotoPixels({ pixels, width: info.width, height: info.height })
