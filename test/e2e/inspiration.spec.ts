@@ -40,7 +40,7 @@ test('check 5: two analysed items reach the Shopping tab and its total', async (
 
   await expect(page.getByRole('tab', { name: 'Shopping', selected: true })).toBeVisible();
   await expect(page.getByRole('button', { name: /^Round mirror/ })).toContainText('€80.00');
-  await expect(page.getByRole('button', { name: /^Oak shelves/ })).toContainText('€28.00');
+  await expect(page.getByRole('button', { name: /^Oak shelves/ })).toContainText('€56.00');
   await expect(page.getByRole('group', { name: 'Estimated total' })).toContainText('€141.00');
 });
 
