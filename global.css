@@ -17,3 +17,8 @@ body {
 textarea {
   field-sizing: content;
 }
+
+/* An inactive tab stays mounted behind the active one, where the keyboard could otherwise reach it. */
+[aria-hidden='true']:has([tabindex]) {
+  visibility: hidden;
+}

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { LibraryDeniedNotice } from '@/components/photo/LibraryDeniedNotice';
+import { PhotoPrompt } from '@/components/photo/PhotoPrompt';
 import { Button } from '@/components/ui/Button';
-import { DashedFrame } from '@/components/ui/DashedFrame';
 import { FieldError } from '@/components/ui/FieldError';
-import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { usePickScreenshot } from '@/hooks/inspiration/useScreenshot';
@@ -38,17 +36,12 @@ export function ScreenshotField({ screenshot, error, isReadOnly }: ScreenshotFie
           </View>
         </Screenshot>
       ) : (
-        <DashedFrame tone={errorMessage ? 'fault' : 'brass'} className="gap-4 bg-panel p-6">
-          {pick.data === 'denied' ? (
-            <LibraryDeniedNotice />
-          ) : (
-            <View className="items-center gap-2">
-              <Icon name="color-palette-outline" size={36} tone="brass" />
-              <Text variant="detail" tone="ink-soft" className="text-center">
-                {t('tip')}
-              </Text>
-            </View>
-          )}
+        <PhotoPrompt
+          icon="color-palette-outline"
+          tip={t('tip')}
+          isLibraryDenied={pick.data === 'denied'}
+          hasError={Boolean(errorMessage)}
+        >
           <Button
             variant="outlined"
             icon="images-outline"
@@ -56,7 +49,7 @@ export function ScreenshotField({ screenshot, error, isReadOnly }: ScreenshotFie
             busyLabel={pick.isPending && t('preparing')}
             onPress={pick.mutate}
           />
-        </DashedFrame>
+        </PhotoPrompt>
       )}
       <FieldError message={errorMessage} />
       <Text variant="fine" tone="ink-faint" className="text-center">

@@ -20,7 +20,7 @@ export function Header({ title, isModal, fallbackHref, children }: HeaderProps):
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   return (
-    <View className="min-h-14 flex-row items-center gap-3 px-5 py-1.5" style={{ marginTop: top }}>
+    <View className="min-h-14 flex-row items-center gap-3 px-5 py-1" style={{ marginTop: top }}>
       <IconButton
         icon={isModal ? 'close' : 'chevron-back'}
         label={t(isModal ? 'common.close' : 'common.back')}

@@ -28,7 +28,7 @@ export function Chip({ label, onPress, isSelected, icon }: ChipProps): ReactElem
       className="rounded-full py-0.5"
     >
       <View
-        className={`min-h-10 flex-row items-center gap-1.5 rounded-full border px-4 ${isSelected ? 'border-brass bg-brass-wash' : 'border-groove bg-panel'}`}
+        className={`min-h-10 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-4 ${isSelected ? 'border-brass bg-brass-wash' : 'border-groove bg-panel'}`}
       >
         {leadingIcon && <Icon name={leadingIcon} size={16} tone="brass" />}
         <Text variant="label" tone={isSelected ? 'brass' : 'ink-soft'}>

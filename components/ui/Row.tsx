@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -28,9 +29,7 @@ export function Row({
       onPress={onPress}
       className="min-h-14 flex-row items-center gap-3 rounded-card px-4 py-3"
     >
-      <View className="h-10 w-10 items-center justify-center rounded-field bg-brass-wash">
-        <Icon name={icon} tone={isDisabled ? 'ink-faint' : 'brass'} />
-      </View>
+      <IconTile icon={icon} tone={isDisabled ? 'ink-faint' : 'brass'} />
       <View className="flex-1">
         <Text variant="item">{title}</Text>
         {subtitle !== undefined && (

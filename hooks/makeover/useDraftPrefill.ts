@@ -1,7 +1,9 @@
 import type { Makeover } from '@renolark/contract';
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
+import { queryClient } from '@/services/query-client';
 import { editDraft, useDraftStore, type DraftFields } from '@/stores/makeover-draft';
+import { getMakeoverKey } from './makeover-cache';
 import { useMakeover } from './useMakeover';
 
 function convertToDraft({
@@ -12,10 +14,12 @@ function convertToDraft({
   roomSize,
   isRoomSizeTypical,
   projectId,
+  errorCode,
 }: Makeover): DraftFields {
   return {
     originId: id,
-    photo: { uri: sourceImageUrl, uploadedUrl: sourceImageUrl, original: null },
+    photo:
+      errorCode === 'no_room' ? null : { uri: sourceImageUrl, uploadedUrl: sourceImageUrl, original: null },
     roomType,
     wishText,
     roomSize: isRoomSizeTypical ? null : roomSize,
@@ -23,8 +27,17 @@ function convertToDraft({
   };
 }
 
-export function openDraftFrom(makeover: Makeover, overrides: Partial<DraftFields> = {}): void {
-  editDraft({ ...convertToDraft(makeover), ...overrides });
+/** True when the draft holds a wish that is neither for `makeover` nor an unedited copy of another's. */
+export function hasOtherTypedWish(makeover: Makeover): boolean {
+  const { wishText, originId } = useDraftStore.getState();
+  const origin = originId ? queryClient.getQueryData<Makeover>(getMakeoverKey(originId)) : undefined;
+  return wishText.trim() !== '' && originId !== makeover.id && wishText !== origin?.wishText;
+}
+
+/** Keeps the wish of a draft that was already started from `makeover`. */
+export function openDraftFrom(makeover: Makeover): void {
+  const { wishText, originId } = useDraftStore.getState();
+  editDraft(convertToDraft(originId === makeover.id ? { ...makeover, wishText } : makeover));
   router.push({ pathname: '/makeover/new', params: { from: makeover.id } });
 }
 

@@ -10,6 +10,7 @@ import { shareImage } from '@/services/image-files';
 import { createMakeover, deleteMakeover, reportMakeover, updateMakeover } from '@/services/makeovers';
 import { queryClient, saveQueryData } from '@/services/query-client';
 import { ignoreNotFound } from '@/utils/errors';
+import { updateShoppingQuantities } from '../planner/shopping-quantities';
 import { getMakeoverKey, refreshMakeoverLists, removeCachedMakeover } from './makeover-cache';
 
 async function deleteAndUncache(id: string): Promise<void> {
@@ -52,7 +53,10 @@ export function useUpdateRoomSize(
       queryClient.setQueryData(queryKey, { ...resized, materials });
       return makeover;
     },
-    onSuccess: (saved) => saveQueryData(queryKey, saved),
+    onSuccess(saved, _roomSize, previous) {
+      saveQueryData(queryKey, saved);
+      updateShoppingQuantities(previous.materials, saved.materials);
+    },
     onError: (_error, _roomSize, previous) => queryClient.setQueryData(queryKey, previous),
   });
 }

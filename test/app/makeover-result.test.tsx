@@ -1,8 +1,10 @@
 import { expect, test } from '@jest/globals';
 import { File } from 'expo-file-system';
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
 import { openBrowserAsync } from 'expo-web-browser';
+import { editDraft, useDraftStore } from '@/stores/makeover-draft';
+import { submitEdits, usePlannerStore } from '@/stores/planner';
 import { createMakeover, createMediaUrl } from './api/routes/makeovers';
 import { api } from './api/server';
 import { flushUpdates, pressControl, renderApp, typeText } from './support/render-app';
@@ -94,3 +96,38 @@ test('deleting returns to Home without the card', async () => {
   await pressControl('Delete makeover');
   expect(await screen.findByText('Take a photo of a room to start')).toBeOnTheScreen();
 });
+
+test('Regenerate asks before it replaces a wish that was typed for another makeover', async () => {
+  await openMakeover();
+  editDraft({ wishText: 'A half-written wish' });
+  await pressControl('Regenerate with changes');
+  await pressControl('Cancel');
+  expect(useDraftStore.getState().wishText).toBe('A half-written wish');
+});
+
+test.each([
+  ['an untouched item', {}, 7],
+  ['a bought item', { bought: true }, 5],
+  ['an item whose quantity was edited', { quantity: 6 }, 6],
+])(
+  'after a new room size, %s on the shopping list has the right quantity',
+  async (_description, fields, expectedQuantity) => {
+    const makeover = await openMakeover();
+    api.setRoute('PATCH /makeovers/:id', () => ({
+      ...makeover,
+      materials: [{ ...makeover.materials[0], quantity: 7 }],
+    }));
+    for (const name of ['Add to project', 'New project', 'Create and add']) await pressControl(name);
+    const getProject = () => usePlannerStore.getState().projects[0];
+    const { id } = getProject().shoppingItems[0];
+    act(() =>
+      submitEdits({ action: 'update', kind: 'shoppingItem', id, projectId: getProject().id, fields }),
+    );
+
+    await pressControl(/3 × 2 × 2.5 m/);
+    await typeText('Length (m)', '4,5');
+    await pressControl('Update amounts');
+
+    expect(getProject().shoppingItems[0].quantity).toBe(expectedQuantity);
+  },
+);

@@ -7,6 +7,7 @@ const PUBLIC_ROUTES = [
   'GET /health',
   'GET /health/live',
   'GET /openapi.json',
+  'GET /pictures/{contentHash}',
   'GET /auth/providers',
   'POST /auth/nonce',
   'POST /auth/apple',

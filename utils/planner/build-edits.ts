@@ -85,6 +85,26 @@ export function buildMaterialEdits(project: ProjectDetail, materials: MaterialIt
     .map((item) => buildItemCreation(project.id, item));
 }
 
+/** Updates the items whose material has a new quantity. Bought items and edited quantities are kept. */
+export function buildQuantityEdits(
+  project: ProjectDetail,
+  previousMaterials: MaterialItem[],
+  materials: MaterialItem[],
+): Edit[] {
+  const [previousItems, newItems] = [
+    previousMaterials.map(convertMaterialToItem),
+    materials.map(convertMaterialToItem),
+  ];
+  return project.shoppingItems.flatMap((item): Edit[] => {
+    const previousQuantity = previousItems.find(({ sourceKey }) => sourceKey === item.sourceKey)?.quantity;
+    const quantity = newItems.find(({ sourceKey }) => sourceKey === item.sourceKey)?.quantity;
+    if (item.bought || item.quantity !== previousQuantity || item.quantity === quantity) return [];
+    return [
+      { action: 'update', kind: 'shoppingItem', id: item.id, projectId: project.id, fields: { quantity } },
+    ];
+  });
+}
+
 /** Creates a task in the first phase for each safety topic that the project has no task for yet. */
 export function buildSafetyTaskEdits(project: ProjectDetail, warnings: SafetyWarning[]): Edit[] {
   const existingKeys = new Set(listTasks(project).map((task) => task.sourceKey));

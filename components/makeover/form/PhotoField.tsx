@@ -3,20 +3,17 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { LibraryDeniedNotice } from '@/components/photo/LibraryDeniedNotice';
+import { PhotoPrompt } from '@/components/photo/PhotoPrompt';
 import { Button } from '@/components/ui/Button';
-import { DashedFrame } from '@/components/ui/DashedFrame';
 import { FieldError } from '@/components/ui/FieldError';
-import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Photo } from '@/components/ui/Photo';
 import { Text } from '@/components/ui/Text';
 import { usePickDraftPhoto, type PhotoOutcome } from '@/hooks/makeover/useDraftPhoto';
 import { useElementSize } from '@/hooks/useElementSize';
 import { editDraft, useDraftStore, type DraftPhoto } from '@/stores/makeover-draft';
+import { showSnackbar } from '@/stores/snackbar';
 import { getErrorMessage } from '@/utils/errors';
-
-const removePhoto = (): void => editDraft({ photo: null });
 
 function openCropIfNeeded(outcome: PhotoOutcome): void {
   if (outcome === 'needs_crop') router.push('/makeover/crop');
@@ -27,6 +24,10 @@ function PhotoPreview({ photo }: { photo: DraftPhoto }): ReactElement {
   function cropAgain(): void {
     useDraftStore.setState({ imageToCrop: photo.original });
     router.push('/makeover/crop');
+  }
+  function removePhoto(): void {
+    editDraft({ photo: null });
+    showSnackbar(t('photo.removed'), { label: t('photo.undo'), onPress: () => editDraft({ photo }) });
   }
   // The system can purge a stored draft's local file; the uploaded copy, if any, then replaces it.
   function handleMissingFile(): void {
@@ -71,21 +72,13 @@ export function PhotoField({
       {photo ? (
         <PhotoPreview photo={photo} />
       ) : (
-        <DashedFrame
-          tone={errorMessage ? 'fault' : 'brass'}
-          className="gap-3 bg-panel px-8 py-5"
+        <PhotoPrompt
+          icon="scan-outline"
+          tip={t('photo.tip')}
           style={{ minHeight: width / PHOTO_ASPECT_RATIO }}
+          isLibraryDenied={pick.data === 'denied'}
+          hasError={Boolean(errorMessage)}
         >
-          {pick.data === 'denied' ? (
-            <LibraryDeniedNotice />
-          ) : (
-            <View className="mb-2 items-center gap-2">
-              <Icon name="scan-outline" size={36} tone="brass" />
-              <Text variant="detail" tone="ink-soft" className="text-center">
-                {t('photo.tip')}
-              </Text>
-            </View>
-          )}
           <Button
             variant="outlined"
             icon="camera-outline"
@@ -99,7 +92,7 @@ export function PhotoField({
             busyLabel={pick.isPending && t('photo.preparing')}
             onPress={() => pick.mutate(undefined, { onSuccess: openCropIfNeeded })}
           />
-        </DashedFrame>
+        </PhotoPrompt>
       )}
       <FieldError message={errorMessage} />
       <Text variant="fine" tone="ink-faint" className="text-center">

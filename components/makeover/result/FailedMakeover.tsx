@@ -10,10 +10,10 @@ import { ErrorBanner } from '@/components/ui/Banner';
 import type { ButtonProps } from '@/components/ui/Button';
 import { Photo } from '@/components/ui/Photo';
 import { Tag } from '@/components/ui/Tag';
-import { openDraftFrom } from '@/hooks/makeover/useDraftPrefill';
 import { useRetryMakeover } from '@/hooks/makeover/useMakeoverActions';
 import { useAiAccess } from '@/hooks/quota/useAiAccess';
 import { DeleteMakeoverButton } from './DeleteMakeoverButton';
+import { EditAgainButton } from './EditAgainButton';
 import { ResultHeader } from './ResultHeader';
 import { WishCard } from './WishCard';
 
@@ -37,26 +37,20 @@ function RecoveryActions({
       }),
   };
 
-  function getActions(): [main: ButtonProps, secondary: ButtonProps] {
-    if (errorCode === 'refused_content')
-      return [
-        { label: t('makeover.failure.changeWish'), onPress: () => openDraftFrom(makeover) },
-        retryAction,
-      ];
-    if (errorCode === 'no_room')
-      return [
-        { label: t('makeover.failure.changePhoto'), onPress: () => openDraftFrom(makeover, { photo: null }) },
-        retryAction,
-      ];
-    return [retryAction, { label: t('makeover.failure.edit'), onPress: () => openDraftFrom(makeover) }];
-  }
-
-  const [mainAction, secondaryAction] = getActions();
+  const isInputRejected = errorCode === 'refused_content' || errorCode === 'no_room';
   return (
     <>
       <ErrorBanner error={retry.error} />
-      <AiButton feature="makeover" {...mainAction} />
-      <AiButton feature="makeover" variant="text" {...secondaryAction} />
+      {isInputRejected && (
+        <EditAgainButton
+          makeover={makeover}
+          label={t(errorCode === 'no_room' ? 'makeover.failure.changePhoto' : 'makeover.failure.changeWish')}
+        />
+      )}
+      <AiButton feature="makeover" variant={isInputRejected ? 'text' : 'main'} {...retryAction} />
+      {!isInputRejected && (
+        <EditAgainButton makeover={makeover} variant="text" label={t('makeover.failure.edit')} />
+      )}
     </>
   );
 }

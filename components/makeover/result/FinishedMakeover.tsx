@@ -6,14 +6,13 @@ import { MatchingGuides } from '@/components/catalogue/MatchingGuides';
 import { Screen } from '@/components/layout/Screen';
 import { MaterialsSection } from '@/components/materials/MaterialsSection';
 import { AddToProjectButton } from '@/components/planner/AddToProjectButton';
-import { AiButton } from '@/components/quota/AiButton';
 import { SafetyBanner } from '@/components/safety/SafetyBanner';
 import { Text } from '@/components/ui/Text';
-import { openDraftFrom } from '@/hooks/makeover/useDraftPrefill';
 import { useSubscription } from '@/hooks/quota/useSubscription';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { formatDate } from '@/utils/format';
 import { DeleteMakeoverButton } from './DeleteMakeoverButton';
+import { EditAgainButton } from './EditAgainButton';
 import { ResultHeader } from './ResultHeader';
 import { ResultSlider } from './ResultSlider';
 import { WishCard } from './WishCard';
@@ -47,12 +46,11 @@ function ResultDetails({ makeover }: { makeover: Makeover }): ReactElement {
         <Text variant="fine" tone="ink-faint" className="mb-1">
           {t('makeover.result.disclaimer')}
         </Text>
-        <AiButton
-          feature="makeover"
+        <EditAgainButton
+          makeover={makeover}
           variant="outlined"
           icon="refresh-outline"
           label={t('makeover.result.regenerate')}
-          onPress={() => openDraftFrom(makeover)}
         />
         <DeleteMakeoverButton makeoverId={makeover.id} />
       </View>

@@ -33,8 +33,9 @@ export function BeforeAfter({
   const [frameSize, handleLayout] = useElementSize();
   const [isBeforeMissing, setIsBeforeMissing] = useState(false);
   const [isAfterMissing, setIsAfterMissing] = useState(false);
-  const { width } = frameSize;
+  const { width, height } = frameSize;
   const zoom = useZoomPan({ width, height: width / PHOTO_ASPECT_RATIO }, frameSize);
+  const { transform } = zoom;
   const gesture = useSliderGesture(split, width, zoom, isZoomable);
 
   // The clip slides left and its content slides back by the same amount, which needs no layout pass.
@@ -44,6 +45,13 @@ export function BeforeAfter({
   });
   const clipStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -hiddenWidth.get() }] }));
   const clipContentStyle = useAnimatedStyle(() => ({ transform: [{ translateX: hiddenWidth.get() }] }));
+
+  // Keeps the tags and the line on the picture while it is less tall than the frame.
+  const pictureBoundsStyle = useAnimatedStyle(() => {
+    const margin = Math.max(0, (height - (width / PHOTO_ASPECT_RATIO) * transform.get().scale) / 2);
+    return { top: margin, bottom: margin };
+  });
+  const overlayStyle = [StyleSheet.absoluteFill, pictureBoundsStyle];
 
   function handleResultLoad(): void {
     setIsAfterMissing(false);
@@ -63,7 +71,9 @@ export function BeforeAfter({
             className="aspect-[4/3] w-full"
           />
         </Animated.View>
-        <Tag label={t('makeover.result.after')} className="absolute right-3 top-3" />
+        <Animated.View style={overlayStyle}>
+          <Tag label={t('makeover.result.after')} className="absolute right-3 top-3" />
+        </Animated.View>
         <Animated.View style={[StyleSheet.absoluteFill, styles.clip, clipStyle]}>
           <Animated.View style={[styles.clipContent, clipContentStyle]}>
             <Animated.View style={zoom.style}>
@@ -76,10 +86,16 @@ export function BeforeAfter({
                 className="aspect-[4/3] w-full"
               />
             </Animated.View>
-            <Tag label={t('makeover.result.before')} className="absolute left-3 top-3" />
+            <Animated.View style={overlayStyle}>
+              <Tag label={t('makeover.result.before')} className="absolute left-3 top-3" />
+            </Animated.View>
           </Animated.View>
         </Animated.View>
-        {!isBeforeMissing && !isAfterMissing && <SliderHandle split={split} trackWidth={width} />}
+        {!isBeforeMissing && !isAfterMissing && (
+          <Animated.View style={overlayStyle}>
+            <SliderHandle split={split} trackWidth={width} />
+          </Animated.View>
+        )}
       </View>
     </GestureDetector>
   );

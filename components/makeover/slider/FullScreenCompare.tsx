@@ -33,19 +33,19 @@ function ViewModeSwitch({ split }: { split: SharedValue<number> }): ReactElement
   );
 }
 
-export function FullScreenCompare({
-  beforeUrl,
-  afterUrl,
-}: {
+interface FullScreenCompareProps {
+  makeoverId: string;
   beforeUrl: string;
   afterUrl: string;
-}): ReactElement {
+}
+
+export function FullScreenCompare({ makeoverId, beforeUrl, afterUrl }: FullScreenCompareProps): ReactElement {
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
   const split = useSharedValue(SPLIT_BY_VIEW_MODE.split);
   return (
     <View className="flex-1 bg-black">
-      <Header isModal title={t('makeover.compare.title')}>
+      <Header isModal title={t('makeover.compare.title')} fallbackHref={`/makeover/${makeoverId}`}>
         <ShareButton imageUrl={afterUrl} />
       </Header>
       <BeforeAfter isZoomable beforeUrl={beforeUrl} afterUrl={afterUrl} split={split} />

@@ -6,7 +6,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { colors } from '@/config/tokens';
 import { createArrowKeyProps } from '@/utils/keyboard-props';
 
-export const HANDLE_SIZE = 44;
+const HANDLE_SIZE = 44;
 const STEP_PERCENT = 10;
 
 export function SliderHandle({

@@ -8,7 +8,7 @@ export default function CompareScreen(): ReactElement {
     <MakeoverLoader>
       {({ id, sourceImageUrl, resultImageUrl }) =>
         resultImageUrl ? (
-          <FullScreenCompare beforeUrl={sourceImageUrl} afterUrl={resultImageUrl} />
+          <FullScreenCompare makeoverId={id} beforeUrl={sourceImageUrl} afterUrl={resultImageUrl} />
         ) : (
           <Redirect href={`/makeover/${id}`} />
         )
