@@ -3,6 +3,8 @@ const { expo } = require('../app.json');
 
 module.exports = {
   ...expo,
+  // Route types are generated for the root project only.
+  experiments: {},
   icon: '../assets/icon.png',
   plugins: expo.plugins.map((plugin) =>
     typeof plugin === 'string' ? plugin.replace(/^\.\//, '../') : plugin,
