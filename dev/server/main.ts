@@ -19,7 +19,16 @@ import { startWorkerProcess } from './worker-process';
 
 const DEFAULT_EXPO_PORT = 8081;
 
+/** npm forwards SIGTERM only to the shell that runs its script, which exits without passing it on. */
+function exitWithParentProcess(): void {
+  const parentPid = process.ppid;
+  setInterval(() => {
+    if (process.ppid !== parentPid) process.exit();
+  }, 200);
+}
+
 runMain(async () => {
+  if (process.env.npm_lifecycle_event) exitWithParentProcess();
   const { values: flags } = parseArgs({
     options: { 'with-app': { type: 'boolean' }, lan: { type: 'boolean', default: false } },
   });

@@ -189,3 +189,13 @@ test('a makeover for a deleted project is sent without a project', async () => {
   await renderApp('/projects');
   expect(await act(() => resolveSyncedProjectId(randomUUID()))).toBeNull();
 });
+
+test('a rented kitchen gets the order of work that strips nothing out', async () => {
+  await renderApp('/projects');
+  await pressControl('New project');
+  await typeText('Project name', 'Flat');
+  await pressControl('Kitchen', 'radio');
+  await pressControl(/I rent/, 'checkbox');
+  await pressControl('Create project');
+  expect(getSavedProject().phases.map(({ name }) => name)).toEqual(['Plan', 'Prepare', 'Surfaces', 'Finish']);
+});

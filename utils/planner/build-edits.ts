@@ -18,9 +18,10 @@ interface PhaseTemplate {
   tasks: { title: string; proRequired?: boolean }[];
 }
 
-/** The usual order of work for `roomType`. */
-export function getPhaseTemplates(roomType: RoomType): PhaseTemplate[] {
-  return i18n.t(`planner.templates.${roomType}`, { returnObjects: true });
+/** The usual order of work for `roomType`. A rented kitchen has a reversible one of its own. */
+export function getPhaseTemplates(roomType: RoomType, isRented = false): PhaseTemplate[] {
+  const templateKey = roomType === 'kitchen' && isRented ? 'rented_kitchen' : roomType;
+  return i18n.t(`planner.templates.${templateKey}`, { returnObjects: true });
 }
 
 export function buildPhaseCreation(projectId: string, name: string): Edit {
@@ -43,8 +44,8 @@ export function buildItemCreation(
   return { action: 'create', kind: 'shoppingItem', id: randomUUID(), projectId, fields };
 }
 
-export function buildTemplateEdits(projectId: string, roomType: RoomType): Edit[] {
-  return getPhaseTemplates(roomType).flatMap(({ name, tasks }) => {
+export function buildTemplateEdits(projectId: string, roomType: RoomType, isRented = false): Edit[] {
+  return getPhaseTemplates(roomType, isRented).flatMap(({ name, tasks }) => {
     const phaseEdit = buildPhaseCreation(projectId, name);
     return [
       phaseEdit,
@@ -55,8 +56,12 @@ export function buildTemplateEdits(projectId: string, roomType: RoomType): Edit[
 
 export function buildProjectEdits({
   usesTemplate,
+  isRented,
   ...fields
-}: Omit<ProjectFields, 'phaseOrder'> & { usesTemplate: boolean }): { projectId: string; edits: Edit[] } {
+}: Omit<ProjectFields, 'phaseOrder'> & { usesTemplate: boolean; isRented?: boolean }): {
+  projectId: string;
+  edits: Edit[];
+} {
   const projectId = randomUUID();
   const creation: Edit = {
     action: 'create',
@@ -67,7 +72,7 @@ export function buildProjectEdits({
   };
   return {
     projectId,
-    edits: [creation, ...(usesTemplate ? buildTemplateEdits(projectId, fields.roomType) : [])],
+    edits: [creation, ...(usesTemplate ? buildTemplateEdits(projectId, fields.roomType, isRented) : [])],
   };
 }
 

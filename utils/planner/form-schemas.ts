@@ -75,6 +75,7 @@ export const projectFormSchema = z.object({
     .pipe(z.enum(ROOM_TYPES, { error: () => i18n.t('planner.form.roomMissing') })),
   budgetEur: createOptionalInputSchema((input) => parseNumber(input, projectShape.budgetEur.unwrap(), 2)),
   usesTemplate: z.boolean(),
+  isRented: z.boolean().optional(),
 });
 
 export const phaseFormSchema = z.object({

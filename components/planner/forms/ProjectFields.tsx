@@ -15,8 +15,8 @@ interface ProjectFieldsProps {
 
 export function ProjectFields({ form, offersTemplate, onSubmit }: ProjectFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const { roomType, usesTemplate } = form.values;
-  const phaseNames = roomType && getPhaseTemplates(roomType).map((phase) => phase.name);
+  const { roomType, usesTemplate, isRented = false } = form.values;
+  const phaseNames = roomType && getPhaseTemplates(roomType, isRented).map((phase) => phase.name);
   return (
     <>
       <Field
@@ -43,6 +43,13 @@ export function ProjectFields({ form, offersTemplate, onSubmit }: ProjectFieldsP
           description={phaseNames?.join(' · ') ?? t('planner.project.templatePrompt')}
           isChecked={usesTemplate}
           onChange={(isChecked) => form.setValues({ usesTemplate: isChecked })}
+        />
+      )}
+      {usesTemplate && roomType === 'kitchen' && (
+        <CheckboxField
+          label={t('planner.project.isRented')}
+          isChecked={isRented}
+          onChange={(isChecked) => form.setValues({ isRented: isChecked })}
         />
       )}
     </>
