@@ -46,7 +46,9 @@ export async function startWorker(context: ServerContext): Promise<Worker> {
     async stop() {
       await runner.stop();
       await stopSweeper();
-      await pgPool.end();
+      // The runner does not await its last completions, and end() would strand those that wait for a
+      // connection. The pool serves in order, so they have one once this query has.
+      await pgPool.query('SELECT 1').finally(() => pgPool.end());
     },
   };
 }
