@@ -1,6 +1,7 @@
-import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useHasElapsed } from '@/hooks/useHasElapsed';
 
 const APPEARANCE_DELAY_MS = 150;
 
@@ -11,11 +12,7 @@ export function Skeleton({ className }: { className: string }): ReactElement {
 /** Hides its skeletons at first, so that a fast load does not flash them. */
 export function SkeletonGroup({ children }: PropsWithChildren): ReactElement {
   const { t } = useTranslation();
-  const [isVisible, setIsVisible] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsVisible(true), APPEARANCE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isVisible = useHasElapsed(APPEARANCE_DELAY_MS);
   return (
     <View
       role="progressbar"

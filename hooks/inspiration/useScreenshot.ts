@@ -3,6 +3,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { startAnalysis } from '@/services/analyses';
+import { cacheUploadedImage } from '@/services/image-files';
 import { uploadImage } from '@/services/media';
 import { cropImage, ensureDecodable } from '@/services/photo-editing';
 import { pickLibraryImage } from '@/services/photo-library';
@@ -43,9 +44,9 @@ export function useSubmitScreenshot(): ScreenshotSubmission {
 
   async function uploadScreenshot(screenshot: DraftScreenshot): Promise<string> {
     setUploadProgress(0);
-    const { url } = await uploadImage(await screenshot.jpegUri, setUploadProgress).finally(() =>
-      setUploadProgress(undefined),
-    );
+    const jpegUri = await screenshot.jpegUri;
+    const { url } = await uploadImage(jpegUri, setUploadProgress).finally(() => setUploadProgress(undefined));
+    await cacheUploadedImage(url, jpegUri);
     replaceSubmittedScreenshot(screenshot, { ...screenshot, uploadedUrl: url });
     return url;
   }

@@ -1,5 +1,5 @@
 import { BASIC_QUOTA, getRemainingQuota, type Makeover } from '@renolark/contract';
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MatchingGuides } from '@/components/catalogue/MatchingGuides';
@@ -7,6 +7,7 @@ import { Screen } from '@/components/layout/Screen';
 import { MaterialsSection } from '@/components/materials/MaterialsSection';
 import { AddToProjectButton } from '@/components/planner/AddToProjectButton';
 import { SafetyBanner } from '@/components/safety/SafetyBanner';
+import { DeferredContent } from '@/components/ui/DeferredContent';
 import { Text } from '@/components/ui/Text';
 import { useSubscription } from '@/hooks/quota/useSubscription';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -66,8 +67,6 @@ export function FinishedMakeover({
   resultImageUrl: string;
 }): ReactElement {
   const { t } = useTranslation();
-  // False in the first render, so that the picture does not wait for the long list below it.
-  const showsDetails = useDeferredValue(true, false);
   useAnnouncement(t('makeover.result.ready'));
   return (
     <Screen header={<ResultHeader makeover={makeover} />} dock={<AddToProjectButton makeover={makeover} />}>
@@ -82,7 +81,9 @@ export function FinishedMakeover({
           <ResultFacts makeover={makeover} />
           <WishCard wishText={makeover.wishText} />
         </View>
-        {showsDetails && <ResultDetails makeover={makeover} />}
+        <DeferredContent>
+          <ResultDetails makeover={makeover} />
+        </DeferredContent>
       </View>
     </Screen>
   );

@@ -2,6 +2,8 @@ import sharp, { type Sharp } from 'sharp';
 
 // Each image is processed once, so libvips' operation cache would only retain memory.
 sharp.cache(false);
+// The default on glibc is one thread an image, which slows colour conversion and resizing.
+sharp.concurrency(2);
 
 export interface ImageSize {
   width: number;
@@ -19,24 +21,17 @@ const AI_EDITED_XMP = `<x:xmpmeta xmlns:x="adobe:ns:meta/"><rdf:RDF xmlns:rdf="h
 
 /** Encodes an sRGB JPEG and its thumbnail. All source metadata is dropped; `xmp` is added when given. */
 export async function encodeImage(source: Sharp, xmp?: string): Promise<EncodedImage> {
-  const { data, info } = await source
-    .flatten({ background: 'white' })
-    .toColourspace('srgb')
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  const { width, height, channels } = info;
-  const openPixels = (): Sharp => {
-    const image = sharp(data, { raw: { width, height, channels } });
-    return xmp ? image.withXmp(xmp) : image;
-  };
-  const [full, thumbnail] = await Promise.all([
-    openPixels().jpeg({ quality: 85, optimiseCoding: false }).toBuffer(),
-    openPixels()
+  const image = source.flatten({ background: 'white' }).toColourspace('srgb');
+  if (xmp) image.withXmp(xmp);
+  const [{ data: full, info }, thumbnail] = await Promise.all([
+    image.clone().jpeg({ quality: 85, optimiseCoding: false }).toBuffer({ resolveWithObject: true }),
+    image
+      .clone()
       .resize(THUMBNAIL_EDGE_PX, THUMBNAIL_EDGE_PX, { fit: 'inside', withoutEnlargement: true })
       .jpeg({ quality: 80 })
       .toBuffer(),
   ]);
-  return { full, thumbnail, width, height };
+  return { full, thumbnail, width: info.width, height: info.height };
 }
 
 /** Scales a model's output to `size` and labels it as AI-edited in its IPTC metadata. */
