@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { CHROMIUM_LAUNCH_OPTIONS, PHONE_VIEWPORT } from './test/support/chromium';
 
@@ -6,7 +7,7 @@ export default defineConfig({
   globalSetup: ['./test/support/template-database.ts', './test/support/web-build.ts'],
   timeout: 90_000,
   expect: { timeout: 20_000 },
-  workers: 2,
+  workers: Math.min(3, availableParallelism()),
   reporter: 'list',
   use: {
     viewport: PHONE_VIEWPORT,

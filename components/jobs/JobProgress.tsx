@@ -16,7 +16,7 @@ interface JobProgressProps {
   hasPollFailed: boolean;
 }
 
-const UPDATE_INTERVAL_MS = 250;
+const UPDATE_INTERVAL_MS = 500;
 
 export function JobProgress({
   title,

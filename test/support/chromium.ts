@@ -18,7 +18,6 @@ export const CHROMIUM_LAUNCH_OPTIONS = {
     '--disable-background-networking',
     '--disable-component-update',
     '--disable-quic',
-    // Without a GPU, Chromium emulates one and takes processor time from the server under test.
     '--disable-gpu',
     '--use-fake-device-for-media-stream',
   ],
