@@ -43,6 +43,12 @@ export async function cacheUploadedImage(mediaUrl: string, localUri: string): Pr
   await Image.writeToCacheAsync(localUri, mediaUrl).catch(() => undefined);
 }
 
+/** Starts downloading one of the user's images into the cache. A failure is left to the image view. */
+export function prefetchImage(mediaUrl: string): void {
+  const url = resolvePrivateImageUrl(mediaUrl);
+  if (url) void Image.prefetch(url, { cachePolicy: 'disk', headers: getAuthorizationHeaders() });
+}
+
 export async function shareImage(mediaUrl: string): Promise<void> {
   await shareAsync(await downloadImage(mediaUrl), { mimeType: 'image/jpeg', UTI: 'public.jpeg' });
 }

@@ -29,6 +29,10 @@ export async function cacheUploadedImage(mediaUrl: string, localUri: string): Pr
   objectUrlsByMediaUrl.set(mediaUrl, Promise.resolve(localUri));
 }
 
+export function prefetchImage(mediaUrl: string): void {
+  downloadImage(mediaUrl).catch(() => undefined);
+}
+
 export async function shareImage(mediaUrl: string): Promise<void> {
   const link = document.createElement('a');
   link.href = await downloadImage(mediaUrl);

@@ -57,9 +57,8 @@ export const generateMakeover: JobHandler = async (
   if (plan.verdict === 'refused') throw new ModelError('refused_content', 'verdict is "refused"');
   if (plan.verdict === 'no_room') throw new ModelError('no_room', 'verdict is "no_room"');
 
-  const [resultImage, { materials }] = await Promise.all([
-    imageModel.editImage(photo, buildEditPrompt(plan), signal),
-    languageModel.requestCompletion({
+  async function listAndCheckMaterials() {
+    const { materials } = await languageModel.requestCompletion({
       schemaName: 'makeover_materials',
       schema: z.object({ materials: createModelMaterialsSchema(priceBook) }),
       messages: createDataMessages(buildShoppingListPrompt(priceBook), {
@@ -69,13 +68,18 @@ export const generateMakeover: JobHandler = async (
       }),
       maxTokens: 3000,
       signal,
-    }),
+    });
+    const safety = await checkSafety(db, {
+      userText: wishText,
+      modelTexts: [...plan.changes, ...materials.map(({ name }) => name)],
+      modelTopics: plan.safetyTopics,
+    });
+    return { materials, ...safety };
+  }
+  const [resultImage, { materials, safetyWarnings, asbestosNote }] = await Promise.all([
+    imageModel.editImage(photo, buildEditPrompt(plan), signal),
+    listAndCheckMaterials(),
   ]);
-  const { safetyWarnings, asbestosNote } = await checkSafety(db, {
-    userText: wishText,
-    modelTexts: [...plan.changes, ...materials.map(({ name }) => name)],
-    modelTopics: plan.safetyTopics,
-  });
 
   return {
     resultImage,
