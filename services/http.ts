@@ -36,7 +36,7 @@ export async function sendRequest(config: AxiosRequestConfig): Promise<unknown> 
   const headers = { ...getAuthorizationHeaders(), ...config.headers };
   const response = await client.request({ ...config, headers }).catch(convertToAppError);
   // A response for an earlier session must neither be cached nor end the current session.
-  if (requestCredentials && requestCredentials !== credentials) {
+  if (requestCredentials && requestCredentials.token !== credentials?.token) {
     throw new AppError('unauthorized', 'session ended while the request was in flight');
   }
   if (response instanceof AppError) {
